@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { describeError } from '../services/Api/describeError';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/**
+ * Asks before an action. `confirm` holds its button's props. A toast would lie under the dialog, so a
+ * failed call is shown by passing its `error`.
+ */
+export function Dialog({ visible = true, title, message, error, confirm, cancelLabel, onCancel, children }) {
+  const { t } = useTranslation();
+  const cancel = () => {
+    if (!confirm?.busy) onCancel();
+  };
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={cancel}
+    >
+      <View className="flex-1 bg-scrim/60">
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow items-center justify-center px-5 py-16"
+          >
+            <View className="w-full max-w-sm gap-4 rounded-sheet border border-line bg-card p-5">
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              {message && <Text tone="muted">{message}</Text>}
+              {children}
+              {error && <Banner announce tone="danger" message={describeError(error)} />}
+              <View className="gap-2 pt-1">
+                {confirm && <Button {...confirm} />}
+                <Button
+                  variant="secondary"
+                  label={cancelLabel ?? t('actions.cancel')}
+                  disabled={confirm?.busy}
+                  onPress={cancel}
+                />
+              </View>
+            </View>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,16 @@
+export const ROUTES = {
+  SignIn: 'SignIn',
+  Tabs: 'Tabs',
+  Overview: 'Overview',
+  Sends: 'Sends',
+  SendDetail: 'SendDetail',
+  Domains: 'Domains',
+  AddDomain: 'AddDomain',
+  DomainDetail: 'DomainDetail',
+  Keys: 'Keys',
+  NewKey: 'NewKey',
+  KeyReveal: 'KeyReveal',
+  KeyDetail: 'KeyDetail',
+  Account: 'Account',
+  Upgrade: 'Upgrade',
+};

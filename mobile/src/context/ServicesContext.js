@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * What an entry point hands to `<App>`.
+ * @typedef {object} Services
+ * @property {import('../services/Api/apiClient').ApiClient} api
+ * @property {import('../services/Device/tokenStore').TokenStore} tokenStore
+ */
+
+export const ServicesContext = createContext(null);
+
+/** @returns {Services & { session: ReturnType<import('../services/Auth/session').createSession> }} */
+export const useServices = () => useContext(ServicesContext);

@@ -1,0 +1,13 @@
+import { useServices } from '../../context/ServicesContext';
+import { useScreenQuery } from '../Query/useScreenQuery';
+
+export const USAGE_QUERY_KEY = ['usage'];
+
+export function useUsage() {
+  const { api } = useServices();
+  return useScreenQuery({
+    queryKey: USAGE_QUERY_KEY,
+    queryFn: ({ signal }) => api.getUsage({ signal }),
+    meta: { keepOffline: true },
+  });
+}

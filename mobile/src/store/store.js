@@ -1,0 +1,9 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { sessionSlice, signedOut } from '../features/Auth/sessionSlice';
+
+const slices = combineSlices(sessionSlice);
+
+/** Signing out resets every slice, so that the next user finds nothing of the last. */
+const reducer = (state, action) => slices(signedOut.match(action) ? undefined : state, action);
+
+export const createStore = () => configureStore({ reducer, devTools: false });

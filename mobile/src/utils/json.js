@@ -1,0 +1,8 @@
+/** @returns {unknown} undefined where the text is not JSON */
+export function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
