@@ -19,7 +19,7 @@ const APP_LAYERS = [
 const SERVER_LAYERS = [
   ['common'],
   ['database'],
-  ['mail'],
+  ['http', 'mail'],
   ['accounts'],
   ['sessions', 'keys', 'billing', 'domains', 'usage'],
   ['sends'],

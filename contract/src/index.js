@@ -2,6 +2,7 @@ export * from './account.js';
 export * from './billing.js';
 export * from './calendar.js';
 export * from './domains.js';
+export * from './emails.js';
 export * from './errors.js';
 export * from './keys.js';
 export * from './plans.js';

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.js';
+import { CommonModule } from './common/common.module.js';
+import { DatabaseModule } from './database/database.module.js';
+import { DeliveryModule } from './delivery/delivery.module.js';
+import { EmailsModule } from './emails/emails.module.js';
+
+@Module({ imports: [DatabaseModule, AuthModule, DeliveryModule, EmailsModule] })
+export class AppModule {
+  static forRoot(surroundings) {
+    return { module: AppModule, imports: [CommonModule.forRoot(surroundings)] };
+  }
+}

@@ -1,0 +1,35 @@
+import PgBoss from 'pg-boss';
+import { DataSource } from 'typeorm';
+import { dataSourceOptions } from './data-source.js';
+import { migrations } from './migrations/index.js';
+import { QUEUES } from './queues.js';
+
+async function installQueues(session) {
+  const db = { executeSql: async (sql, values) => (await session.connect()).query(sql, values) };
+  const boss = await new PgBoss({ db, supervise: false, schedule: false }).start();
+  try {
+    for (const queue of Object.values(QUEUES)) {
+      await boss.createQueue(queue.name, { ...queue });
+      await boss.updateQueue(queue.name, { ...queue });
+    }
+  } finally {
+    await boss.stop({ graceful: false });
+  }
+}
+
+/** Brings the schema up to date. Processes that start at once take turns. */
+export async function migrate(url) {
+  const dataSource = new DataSource({ ...dataSourceOptions(url), migrations });
+  await dataSource.initialize().catch((cause) => {
+    throw new Error(`DATABASE_URL does not lead to a usable database: ${cause.message || cause.code}`);
+  });
+  try {
+    const session = dataSource.createQueryRunner();
+    // Held until the connection closes.
+    await session.query(`SELECT pg_advisory_lock(hashtext('postlark migrations'))`);
+    await dataSource.runMigrations();
+    await installQueues(session);
+  } finally {
+    await dataSource.destroy();
+  }
+}

@@ -1,0 +1,49 @@
+import { Catch, HttpException } from '@nestjs/common';
+import { ApiError, notFound } from '../common/api-error.js';
+import { isDatabaseAway } from '../database/availability.js';
+
+function fromFramework(exception, request) {
+  switch (exception.getStatus()) {
+    case 404:
+      return notFound('route');
+    case 413:
+      return new ApiError(
+        'payload_too_large',
+        `The body is larger than ${request.routeOptions.bodyLimit / 1024} KB.`,
+      );
+    case 415:
+      return new ApiError('validation_error', 'Send JSON, with the header "Content-Type: application/json".');
+    default:
+      return new ApiError('validation_error', exception.message);
+  }
+}
+
+function toApiError(error, request) {
+  if (error instanceof ApiError) return error;
+  if (error instanceof HttpException) return fromFramework(error, request);
+  if (isDatabaseAway(error)) {
+    return new ApiError('unavailable', 'Postlark is unavailable for the moment. Try again.', {
+      retryAfterMs: 5000,
+    });
+  }
+  return new ApiError('internal_error', 'Something went wrong on our side.');
+}
+
+export const sendError = (reply, { statusCode, headers, body }) =>
+  reply.status(statusCode).headers(headers).send(body);
+
+/** Gives every failure the one error shape, and logs those that are not the caller's doing. */
+@Catch()
+export class ErrorFilter {
+  constructor(log) {
+    this.log = log;
+  }
+
+  catch(err, host) {
+    const request = host.switchToHttp().getRequest();
+    request.refusal = toApiError(err, request);
+    if (request.refusal.statusCode >= 500)
+      this.log.error({ err, route: request.routeOptions.url }, 'a request failed');
+    sendError(host.switchToHttp().getResponse(), request.refusal);
+  }
+}

@@ -1,0 +1,25 @@
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+/** TLS is required off loopback and skipped on it, unless the address's own query says otherwise. */
+function tlsOptions({ hostname, searchParams }) {
+  if (searchParams.has('requireTLS') || searchParams.get('ignoreTLS') === 'true') return {};
+  return LOOPBACK.test(hostname) ? { ignoreTLS: true } : { requireTLS: true };
+}
+
+/** nodemailer's transport options for the settings. */
+export const relayOptions = ({ SMTP_URL, SMTP_CONNECTIONS, MAIL_DOMAIN }) => ({
+  url: SMTP_URL,
+  ...tlsOptions(new URL(SMTP_URL)),
+  name: MAIL_DOMAIN,
+  pool: true,
+  maxConnections: SMTP_CONNECTIONS,
+  maxMessages: 1000,
+  // The job queue does the retrying, and a hung attempt must end before its job expires.
+  maxRequeues: 0,
+  dnsTimeout: 5000,
+  connectionTimeout: 5000,
+  greetingTimeout: 10_000,
+  socketTimeout: 30_000,
+  disableFileAccess: true,
+  disableUrlAccess: true,
+});
