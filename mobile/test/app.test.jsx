@@ -3,6 +3,7 @@ import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './support/renderApp';
 
 configure({ asyncUtilTimeout: 20_000 });
+jest.useFakeTimers();
 beforeEach(() => AsyncStorage.clear());
 
 test.each([

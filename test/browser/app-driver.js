@@ -1,9 +1,16 @@
 import { expect } from '@playwright/test';
 
+const TABS = ['Overview', 'Sends', 'Domains', 'Keys', 'Account'];
+
 /** What a person does with the app on any screen. It works in either language. */
 export function driveApp(page, appUrl) {
-  const TABS = ['Overview', 'Sends', 'Domains', 'Keys', 'Account'];
-  const appFiles = `${appUrl}/**`;
+  const isApiCall = (url) => url.origin !== appUrl;
+  let offline = false;
+
+  function setOffline(value) {
+    offline = value;
+    return page.context().setOffline(value);
+  }
 
   const app = {
     open: () => page.goto(appUrl),
@@ -26,15 +33,18 @@ export function driveApp(page, appUrl) {
     /** A browser has no pull to refresh, so this presses "Last updated". */
     refresh: () => page.getByRole('button', { name: /^(Last updated|Mis à jour)/ }).click(),
 
-    goOffline: () => page.context().setOffline(true),
-    goOnline: () => page.context().setOffline(false),
+    goOffline: () => setOffline(true),
+    goOnline: () => setOffline(false),
 
-    /** Works offline too, as a phone has the app's own files. */
     async restart() {
-      await page.route(appFiles, async (route) => route.fulfill({ response: await route.fetch() }));
+      if (!offline) return page.reload();
+      // A phone has the app's own files, so only they are let through while it starts.
+      await page.route(isApiCall, (route) => route.abort('internetdisconnected'));
+      await setOffline(false);
       await page.reload();
       await page.getByRole('heading').first().waitFor();
-      await page.unroute(appFiles);
+      await setOffline(true);
+      await page.unroute(isApiCall);
     },
 
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),

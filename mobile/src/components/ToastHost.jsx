@@ -20,7 +20,7 @@ function Notice({ message, tone, action, hide }) {
       ) : (
         <Icon name="alert-circle" tone="amber" />
       )}
-      <Text variant="small" font="bold" tone="on-ink" className="shrink py-3 pl-2 pr-5">
+      <Text variant="small" font="bold" tone="on-ink" className={`shrink py-3 pl-2 ${action ? '' : 'pr-5'}`}>
         {message}
       </Text>
       {action && <Button compact variant="onHeader" label={action.label} onPress={act} className="mr-1" />}

@@ -8,14 +8,20 @@ const PROBE = {
   // Any answer will do: a server in trouble is not a phone that is offline.
   reachabilityTest: async () => true,
   reachabilityShortTimeout: 16_000,
-  // Rare, since a failed call prompts a probe of its own.
+  // netinfo repeats a good probe too, and has no setting for never.
   reachabilityLongTimeout: 30 * 60_000,
   useNativeReachability: false,
 };
 
+// The server is probed only from a failed call until it answers again, so an idle app asks for nothing.
+let inDoubt = false;
+
 /** Unknown, which netinfo gives as null, is not offline. */
-const reportConnection = ({ isConnected, isInternetReachable }) =>
-  onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+function reportConnection({ isConnected, isInternetReachable }) {
+  if (isInternetReachable) inDoubt = false;
+  const probeFailed = inDoubt && isInternetReachable === false;
+  onlineManager.setOnline(isConnected !== false && !probeFailed);
+}
 
 /**
  * Tells React Query whether the app is in front and whether the server can be reached.
@@ -25,20 +31,20 @@ export function watchConnectivity(baseUrl) {
   let stopListening = null;
 
   // Configuring netinfo anew is the only way to stop its probe's timer.
-  function setProbing(probing) {
-    if (probing === Boolean(stopListening)) return;
+  function setListening(listening) {
+    if (listening === Boolean(stopListening)) return;
     stopListening?.();
     NetInfo.configure({
       ...PROBE,
       reachabilityUrl: `${baseUrl}/health`,
-      reachabilityShouldRun: () => probing,
+      reachabilityShouldRun: () => listening && inDoubt,
     });
-    stopListening = probing ? NetInfo.addEventListener(reportConnection) : null;
+    stopListening = listening ? NetInfo.addEventListener(reportConnection) : null;
   }
 
   function followAppState(state) {
     const inFront = state !== 'background';
-    setProbing(inFront);
+    setListening(inFront);
     focusManager.setFocused(inFront);
   }
 
@@ -46,12 +52,19 @@ export function watchConnectivity(baseUrl) {
   const appState = AppState.addEventListener('change', followAppState);
   return () => {
     appState.remove();
-    setProbing(false);
+    setListening(false);
   };
 }
 
-export function recheckConnection() {
-  if (onlineManager.isOnline()) NetInfo.refresh();
+export function doubtConnection() {
+  if (!onlineManager.isOnline()) return;
+  inDoubt = true;
+  NetInfo.refresh();
+}
+
+export function confirmConnection() {
+  inDoubt = false;
+  onlineManager.setOnline(true);
 }
 
 const subscribe = (listener) => onlineManager.subscribe(listener);

@@ -1,8 +1,8 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { showToast } from '../../utils/toast';
 import { describeError } from '../Api/describeError';
-import { recheckConnection } from './connectivity';
+import { confirmConnection, doubtConnection } from './connectivity';
 
 /**
  * The one place where failed calls are handled. A query or mutation whose screen shows some errors
@@ -12,7 +12,7 @@ import { recheckConnection } from './connectivity';
 export function createQueryClient({ onUnauthorized, onPlanRequired }) {
   function handleError(error, meta, action) {
     if (error.name === 'cancelled') return;
-    if (error.name === 'offline' || error.name === 'timeout') recheckConnection();
+    if (error.name === 'offline' || error.name === 'timeout') doubtConnection();
 
     if (error.status === 401 && error.name !== 'invalid_credentials') onUnauthorized();
     else if (meta?.showsError?.(error)) return;
@@ -25,10 +25,13 @@ export function createQueryClient({ onUnauthorized, onPlanRequired }) {
 
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
-      onError: (error, { meta }) =>
-        handleError(error, meta, { label: t('actions.retry'), onPress: retryFailedReads }),
+      onError(error, { meta }) {
+        const bannerSaysSo = error.name === 'offline' && !onlineManager.isOnline();
+        if (!bannerSaysSo) handleError(error, meta, { label: t('actions.retry'), onPress: retryFailedReads });
+      },
     }),
     mutationCache: new MutationCache({
+      onSuccess: confirmConnection,
       onError: (error, _variables, _result, { meta }) => handleError(error, meta),
     }),
     defaultOptions: {
