@@ -3,9 +3,11 @@ import { AuthModule } from './auth/auth.module.js';
 import { CommonModule } from './common/common.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { DeliveryModule } from './delivery/delivery.module.js';
+import { DomainsModule } from './domains/domains.module.js';
 import { EmailsModule } from './emails/emails.module.js';
+import { ReturnsModule } from './returns/returns.module.js';
 
-@Module({ imports: [DatabaseModule, AuthModule, DeliveryModule, EmailsModule] })
+@Module({ imports: [DatabaseModule, AuthModule, DeliveryModule, DomainsModule, EmailsModule, ReturnsModule] })
 export class AppModule {
   static forRoot(surroundings) {
     return { module: AppModule, imports: [CommonModule.forRoot(surroundings)] };

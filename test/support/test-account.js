@@ -1,7 +1,10 @@
-import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { DataSource } from 'typeorm';
 import { AccountsService } from '../../server/src/accounts/accounts.service.js';
 import { UsersService } from '../../server/src/accounts/users.service.js';
-import { seal } from '../../server/src/domains/sealing.js';
+import { DomainChecksService } from '../../server/src/domains/domain-checks.service.js';
+import { Domain } from '../../server/src/domains/domain.entity.js';
+import { DomainsService } from '../../server/src/domains/domains.service.js';
 import { insertSends } from '../../dev/server/seed/insert-sends.js';
 import { ok } from './api-caller.js';
 
@@ -14,16 +17,11 @@ async function signIn(world, login) {
 
 async function addVerifiedDomain(world, account) {
   const name = `${uniqueName('shop')}.example.com`;
-  const key = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({
-    format: 'der',
-    type: 'pkcs8',
-  });
-  await world.query(`INSERT INTO domains VALUES ($1, $2, $3, 'verified', 'test', $4)`, [
-    randomUUID(),
-    account.id,
-    name,
-    seal(key, world.environment.SECRET_KEY),
-  ]);
+  const { id, records } = await world.app.get(DomainsService).add(account.id, { name });
+  world.dns.publish(records);
+  // As the schedule would, so that the test still has its "Check now".
+  const domain = await world.app.get(DataSource).manager.findOneBy(Domain, { id });
+  await world.app.get(DomainChecksService).check(domain);
   return name;
 }
 

@@ -9,6 +9,13 @@ export const Domain = new EntitySchema({
     name: { type: 'text' },
     state: { type: 'text' },
     dkimSelector: { type: 'text' },
+    dkimPublicKey: { type: 'text' },
     sealedDkimKey: { type: 'bytea' },
+    findings: { type: 'jsonb' },
+    dkimLostAt: { type: 'timestamptz', nullable: true },
+    createdAt: { type: 'timestamptz' },
+    lastCheckedAt: { type: 'timestamptz', nullable: true },
+    checkRequestedAt: { type: 'timestamptz', nullable: true },
+    nextCheckAt: { type: 'timestamptz' },
   },
 });

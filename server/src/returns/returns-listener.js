@@ -29,14 +29,14 @@ async function readStart(stream) {
  * @param {string} options.name the host name to greet with
  * @param {string} options.host
  * @param {number} options.port
- * @param {(address: string) => Promise<boolean>} options.accepts
+ * @param {(address: string) => boolean} options.accepts
  * @param {(address: string, reading: object) => Promise<void>} options.record takes what readReturnedMail found
- * @param {(error: Error) => void} options.onFault told when either of the two fails
+ * @param {(error: Error) => void} options.onFault told when a mail could not be recorded
  * @returns {Promise<{ port: number, close: () => Promise<void> }>}
  */
 export async function listenForReturns({ name, host, port, accepts, record, onFault }) {
   async function takeRecipient({ address }) {
-    if (!(await accepts(address))) throw new Refusal(550, '5.1.1 No such address here');
+    if (!accepts(address)) throw new Refusal(550, '5.1.1 No such address here');
   }
 
   async function takeMail(stream, { envelope }) {

@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Settings } from '../common/settings.js';
+import { returnHostOf } from '../domains/dns-records.js';
 
 const SIGNATURE_LENGTH = 20;
 const ADDRESS = new RegExp(`^r-([0-9a-f-]{36})-([0-9a-f]{${SIGNATURE_LENGTH}})@(.+)$`);
@@ -13,9 +14,8 @@ export class ReturnAddresses {
     this.settings = settings;
   }
 
-  /** A customer's returns go to `send.<domain>`, which leaves the domain's own mail untouched. */
   issue(sendId, senderDomain) {
-    const host = senderDomain === this.settings.MAIL_DOMAIN ? senderDomain : `send.${senderDomain}`;
+    const host = senderDomain === this.settings.MAIL_DOMAIN ? senderDomain : returnHostOf(senderDomain);
     return `r-${sendId}-${this.#sign(sendId, host)}@${host}`;
   }
 
