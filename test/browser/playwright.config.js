@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+// The tests run the server in their own process, from its source.
+import '../../dev/server/compile/register.js';
 
 function findChromium() {
   const found = process.env.PATH.split(delimiter)
@@ -13,6 +15,7 @@ function findChromium() {
 export default defineConfig({
   testMatch: '*.spec.js',
   globalSetup: './export-app.js',
+  build: { external: ['**/server/**', '**/contract/**'] },
   workers: 1,
   timeout: 60_000,
   expect: { timeout: 15_000 },
