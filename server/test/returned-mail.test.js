@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { isSingleLine } from '@postlark/contract';
 import fc from 'fast-check';
 import { readReturnedMail } from '../src/returns/reading/returned-mail.js';
-
-const fixture = (name) =>
-  readFileSync(new URL(`fixtures/returned-mail/${name}.eml`, import.meta.url), 'utf8');
+import { ENCLOSED_SEND_ID, returnedMail } from './fixtures/returned-mail/index.js';
 
 const bounced = (smtpCode, cause, reason) => ({ kind: 'bounced', failure: { smtpCode, cause, reason } });
 const ignored = { kind: 'ignored' };
@@ -22,7 +19,7 @@ const READINGS = {
   'report-delivered': ignored,
   'report-forwarded-by-person': ignored,
   'read-receipt': ignored,
-  'feedback-abuse': { kind: 'complained', messageId: '<6f1c2f0e-8a53-4b7e-9d55-0c7b1f6f4a10@example.com>' },
+  'feedback-abuse': { kind: 'complained', messageId: `<${ENCLOSED_SEND_ID}@example.com>` },
   'feedback-not-spam': ignored,
   'feedback-auth-failure': ignored,
   'plain-refused': bounced(
@@ -42,18 +39,18 @@ const READINGS = {
 
 for (const [name, reading] of Object.entries(READINGS)) {
   test(`${name} is ${reading.kind}, with either line end`, async () => {
-    assert.deepEqual(await readReturnedMail(fixture(name)), reading);
-    assert.deepEqual(await readReturnedMail(fixture(name).replaceAll('\n', '\r\n')), reading);
+    assert.deepEqual(await readReturnedMail(returnedMail(name)), reading);
+    assert.deepEqual(await readReturnedMail(returnedMail(name).replaceAll('\n', '\r\n')), reading);
   });
 }
 
 const anyName = fc.constantFrom(...Object.keys(READINGS));
 
 test('what the enclosed original says changes nothing, even if it is a notice itself', async () => {
-  const enclosing = anyName.filter((name) => fixture(name).includes('Your parcel'));
+  const enclosing = anyName.filter((name) => returnedMail(name).includes('Your parcel'));
   const property = fc.asyncProperty(enclosing, anyName, async (name, enclosed) => {
-    const body = fixture(enclosed).replaceAll(/(?<=--|")part/g, 'inner');
-    assert.deepEqual(await readReturnedMail(fixture(name).replace('Your parcel', body)), READINGS[name]);
+    const body = returnedMail(enclosed).replaceAll(/(?<=--|")part/g, 'inner');
+    assert.deepEqual(await readReturnedMail(returnedMail(name).replace('Your parcel', body)), READINGS[name]);
   });
   await fc.assert(property, { seed: 1, numRuns: 300 });
 });
@@ -68,7 +65,7 @@ test('a damaged mail still gets a reading that can be stored', async () => {
     Buffer.concat([raw.subarray(0, at), Buffer.from(bytes), raw.subarray(at + length)]);
 
   const property = fc.asyncProperty(anyName, edits, async (name, changes) => {
-    const { kind, failure } = await readReturnedMail(changes.reduce(damage, Buffer.from(fixture(name))));
+    const { kind, failure } = await readReturnedMail(changes.reduce(damage, Buffer.from(returnedMail(name))));
     return kind === 'bounced' ? isSingleLine(failure.reason) : ['complained', 'ignored'].includes(kind);
   });
   await fc.assert(property, { seed: 1, numRuns: 1000 });

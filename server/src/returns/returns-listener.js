@@ -64,8 +64,6 @@ export async function listenForReturns({ name, host, port, accepts, record, onFa
     maxRecipients: RECIPIENTS_MAX,
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    // Some servers return mail from a bare <MAILER-DAEMON>.
-    lenientAddressParsing: true,
     closeTimeout: 2000,
     onRcptTo: replying(takeRecipient),
     onData: replying(takeMail),
