@@ -8,7 +8,10 @@ import { adjustRollups } from '../../../server/src/usage/rollup-writes.js';
 const USUAL_REPLIES = { bounced: '550 5.1.1 No such mailbox here', failed: '451 4.3.0 Try again later' };
 const FIELDS = [
   'id',
+  'keyId',
+  'sender',
   'createdAt',
+  'lastEventAt',
   'status',
   'cause',
   'smtpCode',
@@ -20,24 +23,25 @@ const FIELDS = [
 
 /**
  * Writes past sends, and their counts, with no delivery. Queued ones stay queued.
- * @param {{ accountId: string, keyId: string, sender: string }} origin
+ * @param {{ accountId: string, keyId?: string, sender?: string }} origin
  * @param {{ recipient: string, subject: string, status: string, createdAt: Date, reply?: string }[]} sends
- *   `reply` is the SMTP refusal that gives a send its cause
+ *   `reply` is the SMTP refusal that gives a send its cause. A send may also bring its own `id`, `keyId`,
+ *   `sender` and `lastEventAt`.
  * @returns {Promise<string[]>} their ids
  */
 export function insertSends(app, { accountId, keyId, sender }, sends) {
   const rows = sends.map((send) => {
     const reply = send.reply ?? USUAL_REPLIES[send.status];
-    return { id: randomUUID(), searchText: searchTextOf(send), ...(reply && readSmtpReply(reply)), ...send };
+    const usual = { id: randomUUID(), keyId, sender, lastEventAt: send.createdAt };
+    return { ...usual, searchText: searchTextOf(send), ...(reply && readSmtpReply(reply)), ...send };
   });
   return app.get(AccountsService).withLock(accountId, async (locked) => {
     await locked.manager.query(
-      `INSERT INTO sends (account_id, key_id, sender, last_event_at,
-         id, created_at, status, cause, smtp_code, reason, recipient, subject, search_text)
-       SELECT $1, $2, $3, send.created_at, send.* FROM unnest(
-         $4::uuid[], $5::timestamptz[], $6::text[], $7::text[], $8::text[], $9::text[], $10::text[], $11::text[], $12::text[]
-       ) AS send (id, created_at)`,
-      [accountId, keyId, sender, ...columnsOf(rows, FIELDS)],
+      `INSERT INTO sends (account_id, id, key_id, sender, created_at, last_event_at,
+         status, cause, smtp_code, reason, recipient, subject, search_text)
+       SELECT $1, * FROM unnest($2::uuid[], $3::uuid[], $4::text[], $5::timestamptz[], $6::timestamptz[],
+         $7::text[], $8::text[], $9::text[], $10::text[], $11::text[], $12::text[], $13::text[])`,
+      [accountId, ...columnsOf(rows, FIELDS)],
     );
     await adjustRollups(
       locked,
