@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   key_name_taken: 409,
   key_already_created: 409,
   invalid_idempotent_request: 409,
+  receipt_in_use: 409,
   payload_too_large: 413,
   account_locked: 423,
   rate_limit_exceeded: 429,

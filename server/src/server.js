@@ -12,11 +12,18 @@ import { createHttpApp } from './http/http-app.js';
  * @param {import('./common/settings.js').Settings} surroundings.settings
  * @param {Clock} [surroundings.clock]
  * @param {import('pino').Logger} [surroundings.log]
+ * @param {import('./billing/purchase-verifier.js').PurchaseVerifier} [surroundings.purchaseVerifier]
  * @returns {Promise<import('@nestjs/common').INestApplication>} its `close()` finishes the work in hand
  */
-export async function startServer({ settings, clock = new Clock(), log = createLog(settings.LOG_LEVEL) }) {
+export async function startServer({
+  settings,
+  clock = new Clock(),
+  log = createLog(settings.LOG_LEVEL),
+  purchaseVerifier,
+}) {
   await migrate(settings.DATABASE_URL);
-  const app = await createHttpApp(AppModule.forRoot({ settings, clock, log }), { settings, clock, log });
+  const rootModule = AppModule.forRoot({ settings, clock, log, purchaseVerifier });
+  const app = await createHttpApp(rootModule, { settings, clock, log });
   await app.init();
   await app.listen(settings.PORT, settings.HOST).catch((cause) => {
     throw new Error(`HOST and PORT cannot be listened on: ${cause.message}`);

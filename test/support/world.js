@@ -8,6 +8,7 @@ import {
   localDatabaseUrl,
   withDatabase,
 } from '../../dev/server/local-database.js';
+import { createLocalVerifier } from '../../dev/server/local-verifier.js';
 import { startLocalSmtp } from '../../dev/server/smtp/local-smtp.js';
 import { createLog } from '../../server/src/common/log.js';
 import { Settings } from '../../server/src/common/settings.js';
@@ -53,7 +54,13 @@ export async function startWorld({ settings, databaseOptions, ...standIns } = {}
   const clock = new TestClock();
   const logLines = [];
   const log = createLog('debug', { write: (line) => logLines.push(line) });
-  const app = await startServer({ settings: new Settings(environment), clock, log, ...standIns });
+  const app = await startServer({
+    settings: new Settings(environment),
+    clock,
+    log,
+    purchaseVerifier: createLocalVerifier(),
+    ...standIns,
+  });
 
   const world = {
     url,

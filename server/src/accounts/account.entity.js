@@ -9,6 +9,7 @@ export const Account = new EntitySchema({
     plan: { type: 'text' },
     planExpiresAt: { type: 'timestamptz', nullable: true },
     monthlyQuota: { type: 'integer', nullable: true },
+    paidUntil: { type: 'jsonb' },
     testsUsed: { type: 'integer' },
     lastTestDay: { type: 'timestamptz', nullable: true },
     lastTestDayUsed: { type: 'integer' },

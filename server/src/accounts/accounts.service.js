@@ -6,6 +6,7 @@ import { notFound } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { Settings } from '../common/settings.js';
 import { Account } from './account.entity.js';
+import { leadingTermOf } from './plan-terms.js';
 import { standingOf } from './standing.js';
 import { UsersService } from './users.service.js';
 
@@ -41,6 +42,10 @@ export class AccountsService {
     return standingOf(await this.#read(this.dataSource.manager, accountId), now);
   }
 
+  async leadingTerm(accountId) {
+    return leadingTermOf(await this.#read(this.dataSource.manager, accountId), this.clock.now());
+  }
+
   async describe({ accountId, email, kind }) {
     return {
       ...(await this.standing(accountId, this.clock.now())),
@@ -67,13 +72,23 @@ export class AccountsService {
     });
   }
 
-  /** A null `monthlyQuota` is unlimited, and a null `expiresAt` never comes. */
+  /** Replaces every plan, bought ones too. A null `monthlyQuota` is unlimited, and a null `expiresAt` never comes. */
   async setPlan(
     accountId,
     { plan, monthlyQuota = PLANS[plan].monthlyQuota, expiresAt = null },
     manager = this.dataSource.manager,
   ) {
-    await manager.update(Account, accountId, { plan, monthlyQuota, planExpiresAt: expiresAt });
+    await manager.update(Account, accountId, { plan, monthlyQuota, planExpiresAt: expiresAt, paidUntil: {} });
+  }
+
+  /**
+   * Records that `plan` is paid for until `expiresAt`, unless it already is for longer.
+   * @param {Locked} locked
+   */
+  async addPaidTime({ manager, account }, plan, expiresAt) {
+    const { paidUntil } = await this.#read(manager, account.id);
+    if (new Date(paidUntil[plan] ?? 0) >= expiresAt) return;
+    await manager.update(Account, account.id, { paidUntil: { ...paidUntil, [plan]: expiresAt } });
   }
 
   async #read(manager, id, lock) {

@@ -1,4 +1,5 @@
-import { PLANS, startOfUtcDay } from '@postlark/contract';
+import { startOfUtcDay } from '@postlark/contract';
+import { leadingTermOf, monthlyQuotaOf } from './plan-terms.js';
 
 /**
  * @typedef {object} Standing An account as it stands at one moment.
@@ -13,14 +14,14 @@ import { PLANS, startOfUtcDay } from '@postlark/contract';
 
 /** @returns {Standing} */
 export function standingOf(account, now) {
-  const paid = account.plan !== 'free' && (account.planExpiresAt === null || account.planExpiresAt > now);
+  const { plan, active, expiresAt } = leadingTermOf(account, now);
   return {
     id: account.id,
     verifiedAddress: account.verifiedAddress,
-    plan: paid ? account.plan : 'free',
-    monthlyQuota: paid ? account.monthlyQuota : PLANS.free.monthlyQuota,
+    plan: active ? plan : 'free',
+    monthlyQuota: monthlyQuotaOf(account, now),
     testTotalUsed: account.testsUsed,
     testTodayUsed: account.lastTestDay >= startOfUtcDay(now) ? account.lastTestDayUsed : 0,
-    renewsAt: paid ? account.planExpiresAt : null,
+    renewsAt: active ? expiresAt : null,
   };
 }
