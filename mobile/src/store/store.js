@@ -1,7 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { sessionSlice, signedOut } from '../features/Auth/sessionSlice';
+import { sendFilterSlice } from '../features/Sends/sendFilterSlice';
 
-const slices = combineSlices(sessionSlice);
+const slices = combineSlices(sessionSlice, sendFilterSlice);
 
 /** Signing out resets every slice, so that the next user finds nothing of the last. */
 const reducer = (state, action) => slices(signedOut.match(action) ? undefined : state, action);
