@@ -1,2 +1,3 @@
 // A browser's stand-ins for the services that need a phone, under the same names.
+export { crashReporter } from './crashReporter';
 export { tokenStore } from './tokenStore';
