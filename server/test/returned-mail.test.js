@@ -5,6 +5,8 @@ import fc from 'fast-check';
 import { readReturnedMail } from '../src/returns/reading/returned-mail.js';
 import { ENCLOSED_SEND_ID, returnedMail } from './fixtures/returned-mail/index.js';
 
+const read = (mail) => readReturnedMail(Buffer.from(mail));
+
 const bounced = (smtpCode, cause, reason) => ({ kind: 'bounced', failure: { smtpCode, cause, reason } });
 const ignored = { kind: 'ignored' };
 
@@ -39,8 +41,8 @@ const READINGS = {
 
 for (const [name, reading] of Object.entries(READINGS)) {
   test(`${name} is ${reading.kind}, with either line end`, async () => {
-    assert.deepEqual(await readReturnedMail(returnedMail(name)), reading);
-    assert.deepEqual(await readReturnedMail(returnedMail(name).replaceAll('\n', '\r\n')), reading);
+    assert.deepEqual(await read(returnedMail(name)), reading);
+    assert.deepEqual(await read(returnedMail(name).replaceAll('\n', '\r\n')), reading);
   });
 }
 
@@ -50,7 +52,7 @@ test('what the enclosed original says changes nothing, even if it is a notice it
   const enclosing = anyName.filter((name) => returnedMail(name).includes('Your parcel'));
   const property = fc.asyncProperty(enclosing, anyName, async (name, enclosed) => {
     const body = returnedMail(enclosed).replaceAll(/(?<=--|")part/g, 'inner');
-    assert.deepEqual(await readReturnedMail(returnedMail(name).replace('Your parcel', body)), READINGS[name]);
+    assert.deepEqual(await read(returnedMail(name).replace('Your parcel', body)), READINGS[name]);
   });
   await fc.assert(property, { seed: 1, numRuns: 300 });
 });
@@ -65,7 +67,7 @@ test('a damaged mail still gets a reading that can be stored', async () => {
     Buffer.concat([raw.subarray(0, at), Buffer.from(bytes), raw.subarray(at + length)]);
 
   const property = fc.asyncProperty(anyName, edits, async (name, changes) => {
-    const { kind, failure } = await readReturnedMail(changes.reduce(damage, Buffer.from(returnedMail(name))));
+    const { kind, failure } = await read(changes.reduce(damage, Buffer.from(returnedMail(name))));
     return kind === 'bounced' ? isSingleLine(failure.reason) : ['complained', 'ignored'].includes(kind);
   });
   await fc.assert(property, { seed: 1, numRuns: 1000 });
@@ -73,7 +75,7 @@ test('a damaged mail still gets a reading that can be stored', async () => {
 
 test('parts nested past the limit are unreadable', async () => {
   const level = (_, depth) => `Content-Type: multipart/mixed; boundary=b${depth}\n\n--b${depth}\n`;
-  assert.deepEqual(await readReturnedMail(Array.from({ length: 500 }, level).join('')), {
+  assert.deepEqual(await read(Array.from({ length: 500 }, level).join('')), {
     kind: 'unreadable',
   });
 });

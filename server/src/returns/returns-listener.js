@@ -45,7 +45,7 @@ export async function listenForReturns({ name, host, port, accepts, record, onFa
     });
     if (stream.sizeExceeded) throw new Refusal(552, '5.3.4 The limit is 10 MB');
     const reading = await readReturnedMail(start);
-    if (reading.kind === 'unreadable') throw new Refusal(554, '5.6.0 Too many parts or header lines');
+    if (reading.kind === 'unreadable') throw new Refusal(554, '5.6.0 Too many parts, or headers too large');
     for (const { address } of envelope.rcptTo) await record(address, reading);
   }
 

@@ -12,7 +12,11 @@ const MIME_OPTIONS = {
   attachmentEncoding: 'utf8',
   maxNestingDepth: 20,
   maxPartCount: 200,
+  maxHeadersSize: 128 * 1024,
 };
+
+// Parsing costs by the line, and the API waits meanwhile.
+const FIRST_LINES = /^(?:[^\n]*\n?){0,5000}/;
 
 const FEEDBACK_PART = /^message\/feedback-report$/;
 const STATUS_PART = /^message\/(global-)?delivery-status$/;
@@ -48,7 +52,7 @@ function readNotice(mail) {
  * Reads what a mail that came back says of the mail that was sent. In doubt it is ignored, since a false
  * bounce misleads more than a missed one.
  *
- * @param {Buffer | string} raw the mail, or its start
+ * @param {Buffer} raw the mail, or its start
  * @returns {Promise<
  *   | { kind: 'bounced', failure: ReturnType<typeof readSmtpReply> }
  *   | { kind: 'complained', messageId: string }
@@ -56,7 +60,8 @@ function readNotice(mail) {
  * >} `messageId` is the enclosed mail's Message-ID header, or ''
  */
 export async function readReturnedMail(raw) {
-  const mail = await PostalMime.parse(raw, MIME_OPTIONS).catch(() => null);
+  const [start] = FIRST_LINES.exec(raw.toString('latin1'));
+  const mail = await PostalMime.parse(raw.subarray(0, start.length), MIME_OPTIONS).catch(() => null);
   if (!mail) return { kind: 'unreadable' };
   if (partOf(mail, FEEDBACK_PART)) return readFeedback(mail);
   return partOf(mail, RECEIPT_PART) ? IGNORED : readNotice(mail);
