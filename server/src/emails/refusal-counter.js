@@ -8,7 +8,7 @@ import { RefusalsService } from '../usage/refusals.service.js';
 
 /**
  * Counts each refused `POST /emails` against its key's account, before the refusal is sent. It is a
- * Fastify hook because an unreadable or oversized body is refused before any of Nest's handling.
+ * Fastify hook because a body of the wrong type is refused before any of Nest's handling.
  */
 @Injectable()
 @Dependencies(HttpAdapterHost, KeyAuthenticator, RefusalsService, LOG)

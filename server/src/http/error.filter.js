@@ -1,16 +1,14 @@
 import { Catch, HttpException } from '@nestjs/common';
 import { ApiError, notFound } from '../common/api-error.js';
 import { isDatabaseAway } from '../database/availability.js';
+import { bodyTooLarge } from './json-bodies.js';
 
 function fromFramework(exception, request) {
   switch (exception.getStatus()) {
     case 404:
       return notFound('route');
     case 413:
-      return new ApiError(
-        'payload_too_large',
-        `The body is larger than ${request.routeOptions.bodyLimit / 1024} KB.`,
-      );
+      return bodyTooLarge(request.routeOptions.bodyLimit);
     case 415:
       return new ApiError('validation_error', 'Send JSON, with the header "Content-Type: application/json".');
     default:

@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { MINUTE_MS } from '@postlark/contract';
 import { LogController } from 'fastify';
 import { ApiError, notFound } from '../common/api-error.js';
 import { ErrorFilter, sendError } from './error.filter.js';
@@ -11,6 +12,16 @@ import { validationPipe } from './validation.js';
 const routerRefusal = ({ code }) =>
   code === 'FST_ERR_BAD_URL' ? new ApiError('validation_error', 'The URL is malformed.') : notFound('route');
 
+/** Node itself turns away a request that it cannot read, so there is only the socket to answer on. */
+function refuseUnreadable({ code }, socket) {
+  const fault =
+    code === 'HPE_HEADER_OVERFLOW' ? 'has over 16 KB of URL and headers' : 'is malformed or incomplete';
+  const body = JSON.stringify(new ApiError('validation_error', `The request ${fault}.`).body);
+  const headers = `Connection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}`;
+  if (socket.writable) socket.write(`HTTP/1.1 400 Bad Request\r\n${headers}\r\n\r\n${body}`);
+  socket.destroy();
+}
+
 /** The Nest application, with everything that all routes share. */
 export async function createHttpApp(rootModule, { settings, clock, log }) {
   const adapter = new FastifyAdapter({
@@ -19,9 +30,11 @@ export async function createHttpApp(rootModule, { settings, clock, log }) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: ['loopback', ...settings.TRUSTED_PROXIES],
     bodyLimit: DEFAULT_BODY_LIMIT,
-    requestTimeout: 60_000,
+    // This includes a large body's wait for room.
+    requestTimeout: 5 * MINUTE_MS,
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => sendError(reply, routerRefusal(error)),
+    clientErrorHandler: refuseUnreadable,
   });
   const app = await NestFactory.create(rootModule, adapter, {
     logger: false,
@@ -48,7 +61,7 @@ export async function createHttpApp(rootModule, { settings, clock, log }) {
     done();
   });
 
-  acceptJsonBodies(fastify);
+  acceptJsonBodies(app);
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ErrorFilter(log));
   serveOpenApi(app);
