@@ -1,7 +1,8 @@
 import { Global, Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { Settings } from '../common/settings.js';
-import { dataSourceOptions, poolOptions } from './data-source.js';
+import { dataSourceOptions } from './data-source.js';
+import { DatabaseWatch } from './database-watch.js';
 import { HealthController } from './health.controller.js';
 import { JobQueue } from './job-queue.js';
 import { RateLimits } from './rate-limits.js';
@@ -10,8 +11,8 @@ import { RateLimits } from './rate-limits.js';
 @Module({
   imports: [
     TypeOrmModule.forRootAsync({
-      inject: [Settings],
-      useFactory: (settings) => ({
+      inject: [Settings, DatabaseWatch],
+      useFactory: (settings, { poolOptions }) => ({
         ...dataSourceOptions(settings.DATABASE_URL),
         poolSize: 10,
         extra: poolOptions,
@@ -20,7 +21,7 @@ import { RateLimits } from './rate-limits.js';
     }),
   ],
   controllers: [HealthController],
-  providers: [JobQueue, RateLimits],
-  exports: [JobQueue, RateLimits],
+  providers: [DatabaseWatch, JobQueue, RateLimits],
+  exports: [DatabaseWatch, JobQueue, RateLimits],
 })
 export class DatabaseModule {}

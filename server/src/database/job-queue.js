@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import { LOG } from '../common/log.js';
 import { Settings } from '../common/settings.js';
-import { poolOptions } from './data-source.js';
+import { DatabaseWatch } from './database-watch.js';
 import { QueueWorker } from './queue-worker.js';
 
 const inTransaction = (manager) => ({
@@ -11,11 +11,11 @@ const inTransaction = (manager) => ({
 
 /** Durable jobs on pg-boss. Jobs are added and removed inside the caller's transaction. */
 @Injectable()
-@Dependencies(Settings, LOG)
+@Dependencies(Settings, DatabaseWatch, LOG)
 export class JobQueue {
   #workers = new Map();
 
-  constructor(settings, log) {
+  constructor(settings, { poolOptions }, log) {
     this.log = log;
     this.boss = new PgBoss({
       ...poolOptions,

@@ -19,7 +19,7 @@ async function installQueues(session) {
 
 /** Brings the schema up to date. Processes that start at once take turns. */
 export async function migrate(url) {
-  const dataSource = new DataSource({ ...dataSourceOptions(url), migrations });
+  const dataSource = new DataSource({ ...dataSourceOptions(url), migrations, connectTimeoutMS: 10_000 });
   await dataSource.initialize().catch((cause) => {
     throw new Error(`DATABASE_URL does not lead to a usable database: ${cause.message || cause.code}`);
   });
