@@ -35,7 +35,9 @@ const settingsSchema = z.object({
   PUBLIC_URL: address('https://', 'http://')
     .transform((value) => value.replace(/\/+$/, ''))
     .describe('the address that users reach, for links in mail'),
-  SMTP_URL: address('smtp://', 'smtps://').describe('the SMTP server that all mail leaves through'),
+  SMTP_URL: address('smtp://', 'smtps://')
+    .pipe(z.url({ hostname: /./, error: 'must name a host' }))
+    .describe('the SMTP server that all mail leaves through'),
   SMTP_CONNECTIONS: wholeNumber(1, 100).default(10).describe('SMTP connections for each process'),
   MAIL_DOMAIN: text
     .transform(normalizeDomainName)

@@ -1,3 +1,5 @@
+import { Batcher } from '../common/batcher.js';
+
 const POLL_MS = 500;
 
 /**
@@ -7,6 +9,7 @@ const POLL_MS = 500;
  */
 export class QueueWorker {
   #inHand = new Set();
+  #putBacks = new Batcher((ids) => this.boss.fail(this.queue.name, ids));
   #stopping = false;
   #woken = false;
   #endRest;
@@ -54,7 +57,7 @@ export class QueueWorker {
   }
 
   async #attempt(job) {
-    const putBack = () => this.boss.fail(this.queue.name, job.id);
+    const putBack = () => this.#putBacks.add(job.id);
     try {
       await this.handle(job, putBack);
     } catch (err) {

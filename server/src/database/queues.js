@@ -5,7 +5,7 @@ const NEVER_GIVE_UP = { retryLimit: 2 ** 31 - 1, retentionMinutes: TEN_YEARS_IN_
 
 /** pg-boss's queues. A job whose process died is taken up again after `expireInSeconds`. */
 export const QUEUES = {
-  deliveries: { name: 'deliveries', expireInSeconds: 45, retryDelay: 1, ...NEVER_GIVE_UP },
+  deliveries: { name: 'deliveries', expireInSeconds: 40, retryDelay: 1, ...NEVER_GIVE_UP },
   notices: { name: 'notices', expireInSeconds: 120, retryDelay: 5, retryBackoff: true, retryLimit: 13 },
   removedDomains: { name: 'removed-domains', expireInSeconds: 300, retryDelay: 5, ...NEVER_GIVE_UP },
 };

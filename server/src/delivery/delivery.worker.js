@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import PQueue from 'p-queue';
 import { LOG } from '../common/log.js';
 import { Settings } from '../common/settings.js';
+import { takeTurnBy, TOO_LATE } from '../common/timely-turn.js';
 import { JobQueue } from '../database/job-queue.js';
 import { QUEUES } from '../database/queues.js';
 import { Relay } from '../mail/relay.js';
@@ -12,7 +13,14 @@ import { outcomeOfFailure } from './smtp-outcome.js';
 
 const JOBS_IN_HAND = 400;
 // An attempt begun later than this could outlive its job, and another process would send it again.
-const START_WITHIN_MS = 8000;
+const START_WITHIN_MS = 4000;
+
+// As after a change of SECRET_KEY, which the operator can still put right.
+const NOT_SIGNED = {
+  status: 'queued',
+  cause: 'other',
+  reason: 'The mail could not be signed with the domain’s DKIM key.',
+};
 
 /** Hands each queued send to the relay, at least once. */
 @Injectable()
@@ -29,32 +37,31 @@ export class DeliveryWorker {
   }
 
   async #deliver(job, putBack) {
-    const startBy = performance.now() + START_WITHIN_MS;
-    const { priority } = job.data;
-    const attempt = await this.loadedMail.add(() => this.#attempt(job.id, priority, startBy), { priority });
+    const turn = { startBy: performance.now() + START_WITHIN_MS, priority: job.data.priority };
+    const attempt = await takeTurnBy(this.loadedMail, turn, () => this.#attempt(job.id, turn));
     if (!attempt) return this.recorder.discard(job);
-    if (!attempt.outcome) return putBack();
+    if (attempt === TOO_LATE) return putBack();
     return this.recorder.record({ job, ...attempt });
   }
 
-  /** Gives nothing for a send that no longer waits, and no outcome for one whose turn came too late. */
-  async #attempt(sendId, priority, startBy) {
+  /** Gives nothing for a send that no longer waits. */
+  async #attempt(sendId, turn) {
     const outgoing = await this.outbox.load(sendId);
     if (!outgoing) return undefined;
-    const { mail, ...send } = outgoing;
-    if (!mail) return { ...send, outcome: DOMAIN_REMOVED };
-    const handOverInTime = (sendMail) =>
-      performance.now() < startBy ? this.#handOver(sendMail, mail) : undefined;
-    return { ...send, outcome: await this.relay.withConnection(handOverInTime, priority) };
+    const { compose, ...send } = outgoing;
+    const outcome = compose ? await this.#handOver(compose, turn) : DOMAIN_REMOVED;
+    return outcome === TOO_LATE ? TOO_LATE : { ...send, outcome };
   }
 
-  async #handOver(sendMail, mail) {
+  async #handOver(compose, turn) {
+    let mail;
     try {
-      await sendMail(mail);
-      return { status: 'delivered' };
+      mail = compose();
+      return (await this.relay.sendInTurn(mail, turn)) === TOO_LATE ? TOO_LATE : { status: 'delivered' };
     } catch (err) {
-      const outcome = outcomeOfFailure(err);
-      if (outcome.cause.startsWith('relay_')) this.log.warn({ err }, 'the relay did not take a mail');
+      const outcome = mail ? outcomeOfFailure(err) : NOT_SIGNED;
+      if (!mail || outcome.cause.startsWith('relay_'))
+        this.log.warn({ err }, 'a mail could not be handed over');
       return outcome;
     }
   }

@@ -8,7 +8,7 @@ import { ReturnAddresses } from '../sends/return-addresses.js';
  * @typedef {object} Outgoing A queued send, ready to go.
  * @property {string} accountId
  * @property {Date} createdAt
- * @property {object | null} mail nodemailer's message, or null if the sender's domain has been removed
+ * @property {(() => object) | null} compose gives nodemailer's message; null if the sender's domain is gone
  */
 
 /** Turns queued sends into mail. */
@@ -26,7 +26,7 @@ export class Outbox {
     const send = await this.#reads.add(sendId);
     if (!send) return undefined;
     const { accountId, createdAt, domainId, signingKey } = send;
-    return { accountId, createdAt, mail: domainId && !signingKey ? null : this.#compose(send) };
+    return { accountId, createdAt, compose: domainId && !signingKey ? null : () => this.#compose(send) };
   }
 
   async #read(sendIds) {

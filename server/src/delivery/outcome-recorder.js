@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { MINUTE_MS } from '@postlark/contract';
 import retry from 'p-retry';
 import { DataSource } from 'typeorm';
 import { AccountsService } from '../accounts/accounts.service.js';
@@ -9,12 +10,12 @@ import { QUEUES } from '../database/queues.js';
 import { applyEvents } from '../sends/apply-events.js';
 import { GIVE_UP_AFTER_MS, retryJob } from './delivery-jobs.js';
 
-// An outcome that is not recorded means a mail sent twice, so wait out a short outage.
+// An outcome that is not recorded means a mail sent twice, so wait out an outage.
 const WHILE_DATABASE_IS_AWAY = {
   retries: Infinity,
   factor: 1,
   minTimeout: 500,
-  maxRetryTime: QUEUES.deliveries.expireInSeconds * 1000,
+  maxRetryTime: 15 * MINUTE_MS,
   shouldRetry: ({ error }) => isDatabaseAway(error),
 };
 

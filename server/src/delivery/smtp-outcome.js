@@ -1,5 +1,8 @@
 import { readSmtpReply } from '../mail/smtp-reply.js';
 
+// What a server with no enhanced codes says for 5.7.0.
+const AUTHENTICATION_REQUIRED = 530;
+
 // The error's own text would show customers the relay's address.
 const RELAY_UNREACHABLE = {
   status: 'queued',
@@ -15,7 +18,8 @@ const RELAY_UNREACHABLE = {
 export function outcomeOfFailure({ command, responseCode, response }) {
   if (!responseCode) return RELAY_UNREACHABLE;
   const reply = readSmtpReply(response);
-  const isAboutTheMail = command === 'DATA' || (command === 'RCPT TO' && !reply.smtpCode?.startsWith('5.7.'));
+  const deniesAccess = responseCode === AUTHENTICATION_REQUIRED || reply.smtpCode?.startsWith('5.7.');
+  const isAboutTheMail = command === 'DATA' || (command === 'RCPT TO' && !deniesAccess);
   if (!isAboutTheMail) return { ...reply, status: 'queued', cause: 'relay_refused' };
   return { ...reply, status: responseCode >= 500 ? 'bounced' : 'queued' };
 }

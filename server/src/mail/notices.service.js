@@ -40,6 +40,6 @@ export class NoticesService {
       text: `${paragraphs.join('\n\n')}\n`,
       headers: { 'Auto-Submitted': 'auto-generated' },
     };
-    return this.relay.withConnection((send) => send(mail), 1);
+    return this.relay.sendFirst(mail);
   }
 }

@@ -17,9 +17,9 @@ export const relayOptions = ({ SMTP_URL, SMTP_CONNECTIONS, MAIL_DOMAIN }) => ({
   // The job queue does the retrying, and a hung attempt must end before its job expires.
   maxRequeues: 0,
   dnsTimeout: 5000,
-  connectionTimeout: 5000,
-  greetingTimeout: 10_000,
-  socketTimeout: 30_000,
+  // This covers the look-up and the greeting too.
+  connectionTimeout: 10_000,
+  socketTimeout: 25_000,
   disableFileAccess: true,
   disableUrlAccess: true,
 });

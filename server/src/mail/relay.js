@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import nodemailer from 'nodemailer';
 import PQueue from 'p-queue';
 import { Settings } from '../common/settings.js';
+import { takeTurnBy } from '../common/timely-turn.js';
 import { relayOptions } from './relay-options.js';
 
 /** The SMTP server that all mail leaves through. */
@@ -13,14 +14,17 @@ export class Relay {
     this.connections = new PQueue({ concurrency: settings.SMTP_CONNECTIONS });
   }
 
+  /** Sends a mail on the next free connection, ahead of customers' mail. */
+  sendFirst(mail) {
+    return this.connections.add(() => this.transport.sendMail(mail), { priority: 1 });
+  }
+
   /**
-   * Waits for a free connection, then calls `use` with a function that sends one mail. Waiting here
-   * and not inside nodemailer lets the caller back out once its turn has come too late.
-   * @param {(send: (mail: object) => Promise<object>) => Promise<any>} use
-   * @param {number} [priority] higher goes first
+   * Sends a mail unless its turn comes too late, as {@link takeTurnBy} has it. Once a mail waits
+   * inside nodemailer it cannot be taken back, so the waiting is done here.
    */
-  withConnection(use, priority = 0) {
-    return this.connections.add(() => use((mail) => this.transport.sendMail(mail)), { priority });
+  sendInTurn(mail, turn) {
+    return takeTurnBy(this.connections, turn, () => this.transport.sendMail(mail));
   }
 
   onApplicationShutdown() {
