@@ -64,3 +64,16 @@ test('the codes that open a reply win over whatever follows', () => {
   });
   fc.assert(property, { seed: 1 });
 });
+
+test('the words give the cause only where the code says nothing', () => {
+  const causes = {
+    '550 User unknown': 'no_such_mailbox',
+    '554 5.0.0 Mailbox is full': 'mailbox_full',
+    '550 This account has been disabled': 'mailbox_disabled',
+    'Host or domain name not found': 'no_such_domain',
+    '554 Rejected as spam.': 'policy',
+    '550 <policy@example.com>: go away': 'other',
+    '550 5.7.1 User unknown': 'policy',
+  };
+  for (const [reply, cause] of Object.entries(causes)) assert.equal(readSmtpReply(reply).cause, cause, reply);
+});

@@ -26,6 +26,19 @@ const CAUSE_BY_CODE = new Map(
   Object.entries(CODES_BY_CAUSE).flatMap(([cause, codes]) => codes.map((code) => [code, cause])),
 );
 
+/** For a bare 550 or 5.0.0, which says nothing: the words that servers use with it. First match wins. */
+const WORDS_BY_CAUSE = {
+  mailbox_full: /\b(mail ?box|inbox) (is )?full|\bover ?quota|\bquota exceeded/i,
+  no_such_domain:
+    /\b(host|domain)( name)? (unknown|not found|does not exist)|\b(no such|unknown) (host|domain)/i,
+  mailbox_disabled: /\b(account|mailbox|user) (is |has been )?(disabled|suspended|inactive)/i,
+  no_such_mailbox:
+    /\b(no such|unknown|invalid) (user|mailbox|recipient)|\b(user|mailbox|recipient) (unknown|not found|does not exist)/i,
+  policy: /\b(spam|blocked|b(lack|lock) ?list(ed)?|policy)\b(?![@.]\w)/i,
+};
+
+const causeInWords = (line) => Object.keys(WORDS_BY_CAUSE).find((cause) => WORDS_BY_CAUSE[cause].test(line));
+
 function findCodes(line) {
   const both = BOTH_CODES.exec(line);
   if (both) return { reply: both[1], status: both[2] };
@@ -46,7 +59,7 @@ function causeOf({ reply, status }) {
     `x.${subject}.x`,
     reply,
   ];
-  return CAUSE_BY_CODE.get(narrowestFirst.find((code) => CAUSE_BY_CODE.has(code))) ?? 'other';
+  return CAUSE_BY_CODE.get(narrowestFirst.find((code) => CAUSE_BY_CODE.has(code)));
 }
 
 function shorten(line) {
@@ -68,5 +81,6 @@ export function readSmtpReply(text) {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   const codes = findCodes(line);
-  return { smtpCode: codes.status ?? codes.reply ?? null, cause: causeOf(codes), reason: shorten(line) };
+  const cause = causeOf(codes) ?? causeInWords(line) ?? 'other';
+  return { smtpCode: codes.status ?? codes.reply ?? null, cause, reason: shorten(line) };
 }
