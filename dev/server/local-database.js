@@ -4,6 +4,7 @@ import pg from 'pg';
 
 const ENV_FILE = new URL('../../.env', import.meta.url);
 const EXAMPLE = 'DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/postlark_dev';
+const SET_ADDRESS = `set ${EXAMPLE} in the environment or in .env.`;
 
 /** DATABASE_URL from the environment or .env; by default, postlark_dev on the local server. */
 export function localDatabaseUrl() {
@@ -20,19 +21,31 @@ export function localDatabaseUrl() {
 /** The same server and role, and another database. */
 export const withDatabase = (url, name) => Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
-function explain(error, { host, port, user }) {
-  const setAddress = `set ${EXAMPLE} in the environment or in .env.`;
+export const missingRight = (role, action, grant) =>
+  `The role "${role}" lacks the right to ${action}. Run '${grant}' as a superuser, or ${SET_ADDRESS}`;
+
+function explain(error, { host, port, user, database }, sql) {
   if (error.syscall || error instanceof AggregateError) {
-    return `No PostgreSQL server answers at ${host}:${port}. Start one, or ${setAddress}`;
+    return `No PostgreSQL server answers at ${host}:${port}. Start one, or ${SET_ADDRESS}`;
   }
   if (error.code === '28P01' || /SASL|password/.test(error.message)) {
-    return `PostgreSQL needs the right password for the role "${user}", or has no such role: ${setAddress}`;
+    return `PostgreSQL needs the right password for the role "${user}", or has no such role: ${SET_ADDRESS}`;
   }
   if (error.code === '28000') {
-    return `PostgreSQL refused the role: ${error.message}. Run "createuser --createdb ${user}" as its superuser, or ${setAddress}`;
+    return `PostgreSQL refused the role: ${error.message}. Run "createuser --createdb ${user}" as its superuser, or ${SET_ADDRESS}`;
+  }
+  if (error.code === '42501' && error.severity === 'FATAL') {
+    return missingRight(
+      user,
+      `connect to "${database}"`,
+      `GRANT CONNECT ON DATABASE "${database}" TO "${user}"`,
+    );
+  }
+  if (error.code === '42501' && sql.startsWith('CREATE DATABASE')) {
+    return missingRight(user, 'create databases', `ALTER ROLE "${user}" CREATEDB`);
   }
   if (error.code === '42501') {
-    return `The role "${user}" lacks the right to create databases. Run 'ALTER ROLE "${user}" CREATEDB' as a superuser, or ${setAddress}`;
+    return `The role "${user}" lacks a right in "${database}": ${error.message}. To connect as the owner, ${SET_ADDRESS}`;
   }
   return error.message;
 }
@@ -44,7 +57,7 @@ export async function runOnce(url, sql) {
     await client.connect();
     return (await client.query(sql)).rows;
   } catch (error) {
-    throw Object.assign(new Error(explain(error, client)), { code: error.code });
+    throw Object.assign(new Error(explain(error, client, sql)), { code: error.code });
   } finally {
     await client.end();
   }

@@ -13,7 +13,7 @@ export async function refuseRealDatabase(url) {
   if (isUnmarked && (await runOnce(url, 'SELECT FROM accounts LIMIT 1')).length > 0) {
     throw new Error(
       `The database "${name}" has accounts and was not seeded for development, so it was left untouched. ` +
-        'Set DATABASE_URL to an empty or new database, or unset it to use postlark_dev.',
+        'Set DATABASE_URL to an empty database, or to one that does not exist yet.',
     );
   }
 }
