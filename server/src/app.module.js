@@ -6,9 +6,20 @@ import { DatabaseModule } from './database/database.module.js';
 import { DeliveryModule } from './delivery/delivery.module.js';
 import { DomainsModule } from './domains/domains.module.js';
 import { EmailsModule } from './emails/emails.module.js';
+import { PagesModule } from './pages/pages.module.js';
 import { ReturnsModule } from './returns/returns.module.js';
 
-@Module({ imports: [DatabaseModule, AuthModule, DeliveryModule, DomainsModule, EmailsModule, ReturnsModule] })
+@Module({
+  imports: [
+    DatabaseModule,
+    AuthModule,
+    DeliveryModule,
+    DomainsModule,
+    EmailsModule,
+    PagesModule,
+    ReturnsModule,
+  ],
+})
 export class AppModule {
   static forRoot(surroundings) {
     return {

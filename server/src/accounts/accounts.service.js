@@ -25,8 +25,8 @@ export class AccountsService {
   }
 
   /** Makes a free account whose owner's address is taken as verified. Gives the owner. */
-  create({ email, password }) {
-    return this.dataSource.transaction(async (manager) => {
+  create({ email, password }, within = this.dataSource.manager) {
+    return within.transaction(async (manager) => {
       const accountId = randomUUID();
       await manager.insert(Account, {
         id: accountId,

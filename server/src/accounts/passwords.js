@@ -2,10 +2,16 @@ import { hash, verify } from '@node-rs/argon2';
 import { characterCount } from '@postlark/contract';
 import { z } from 'zod';
 
+export const NEW_PASSWORD_MESSAGES = {
+  passwordMissing: 'Choose a password.',
+  passwordTooLong: 'Use a password of at most 1,024 characters.',
+  passwordTooShort: 'Use a password of 8 characters or more.',
+};
+
 export const newPasswordSchema = z
-  .string('Choose a password.')
-  .max(1024, 'Use a password of at most 1,024 characters.')
-  .refine((password) => characterCount(password) >= 8, 'Use a password of 8 characters or more.');
+  .string(NEW_PASSWORD_MESSAGES.passwordMissing)
+  .max(1024, NEW_PASSWORD_MESSAGES.passwordTooLong)
+  .refine((password) => characterCount(password) >= 8, NEW_PASSWORD_MESSAGES.passwordTooShort);
 
 // Keyboards differ in how they encode an accent, and the password is the same.
 const canonical = (password) => password.normalize('NFKC');

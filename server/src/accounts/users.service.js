@@ -30,6 +30,10 @@ export class UsersService {
     return user;
   }
 
+  async setPassword(userId, password, manager) {
+    await manager.update(User, userId, { passwordHash: await hashPassword(password) });
+  }
+
   /** The user's sessions go with them. */
   async remove(userId) {
     await this.manager.delete(User, userId);

@@ -43,6 +43,15 @@ export class JobQueue {
     await this.boss.deleteJob(queue.name, ids, inTransaction(manager));
   }
 
+  /** Removes the jobs whose data has one of `values` in `field`, also those given up on and archived. */
+  async removeWhere(manager, queue, field, values) {
+    // pg-boss finds a job by id alone, and documents its tables for the rest.
+    for (const table of ['pgboss.job', 'pgboss.archive']) {
+      const sql = `DELETE FROM ${table} WHERE name = $1 AND data ->> $2 = ANY($3)`;
+      await manager.query(sql, [queue.name, field, values]);
+    }
+  }
+
   /** Hands each job's data to `handle`, and removes the job after it. One that throws is tried again. */
   work(queue, handle) {
     this.workAndSettle(queue, 4, async ({ id, data }) => {

@@ -7,5 +7,7 @@ const NEVER_GIVE_UP = { retryLimit: 2 ** 31 - 1, retentionMinutes: TEN_YEARS_IN_
 export const QUEUES = {
   deliveries: { name: 'deliveries', expireInSeconds: 40, retryDelay: 1, ...NEVER_GIVE_UP },
   notices: { name: 'notices', expireInSeconds: 120, retryDelay: 5, retryBackoff: true, retryLimit: 13 },
+  links: { name: 'links', expireInSeconds: 120, retryDelay: 2, retryBackoff: true, retryLimit: 11 },
+  deletedAccounts: { name: 'deleted-accounts', expireInSeconds: 60, retryDelay: 5, ...NEVER_GIVE_UP },
   removedDomains: { name: 'removed-domains', expireInSeconds: 300, retryDelay: 5, ...NEVER_GIVE_UP },
 };

@@ -24,6 +24,11 @@ export class RateLimits {
     });
   }
 
+  /** Removes what any counter holds for these keys. */
+  async forget(manager, keys) {
+    await manager.query(`DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`, [keys]);
+  }
+
   /** @returns {(key: string) => Promise<void>} counts one use, and throws a 429 past the limit */
   limiter(name, rule) {
     const counter = this.counter(name, rule);

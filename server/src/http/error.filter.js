@@ -42,6 +42,8 @@ export class ErrorFilter {
     request.refusal = toApiError(err, request);
     if (request.refusal.statusCode >= 500)
       this.log.error({ err, route: request.routeOptions.url }, 'a request failed');
-    sendError(host.switchToHttp().getResponse(), request.refusal);
+    // A web page's route brings its own way to show a refusal.
+    const send = request.routeOptions.config.sendError ?? sendError;
+    send(host.switchToHttp().getResponse(), request.refusal);
   }
 }

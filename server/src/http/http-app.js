@@ -52,8 +52,9 @@ export async function createHttpApp(rootModule, { settings, clock, log }) {
   });
   fastify.decorateRequest('caller', null).decorateRequest('refusal', null);
   fastify.addHook('onSend', (request, reply, _payload, done) => {
+    if (!reply.hasHeader('Cache-Control')) reply.header('Cache-Control', 'no-store');
     // The app sets its own clock by Date, so it comes from the clock that dates the data.
-    reply.headers({ 'Cache-Control': 'no-store', Date: clock.now().toUTCString() });
+    reply.header('Date', clock.now().toUTCString());
     log.debug(
       { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
       'answered',

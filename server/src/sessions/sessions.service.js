@@ -54,6 +54,10 @@ export class SessionsService {
     return { signedOut: true };
   }
 
+  async endAllOf(userId, manager) {
+    await manager.delete(Session, { userId });
+  }
+
   async purgeExpired() {
     await this.sessions.delete({ expiresAt: LessThanOrEqual(this.clock.now()) });
   }
