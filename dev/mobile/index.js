@@ -3,8 +3,9 @@ import { App } from '@postlark/mobile/App';
 import { createHttpClient } from '@postlark/mobile/src/services/Api/httpClient';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { localPurchases } from './localPurchases';
 
-// A browser test sets `apiUrl` here before the page loads, and steers the stand-ins through `services`.
+// A browser test sets `apiUrl` and any `services` of its own before the page loads, then steers the stand-ins.
 const dev = (globalThis.postlarkDev ??= {});
 
 // Loaded on demand, since a browser cannot even import some of the phone's modules.
@@ -16,6 +17,8 @@ const deviceServices =
 dev.services = {
   ...deviceServices,
   api: createHttpClient(dev.apiUrl ?? process.env.EXPO_PUBLIC_API_URL),
+  purchases: localPurchases,
+  ...dev.services,
 };
 
 registerRootComponent(() => <App services={dev.services} />);

@@ -5,6 +5,7 @@ import { createContext, useContext } from 'react';
  * @typedef {object} Services
  * @property {import('../services/Api/apiClient').ApiClient} api
  * @property {import('../services/Device/tokenStore').TokenStore} tokenStore
+ * @property {import('../services/Device/purchases').Purchases} [purchases]
  */
 
 export const ServicesContext = createContext(null);

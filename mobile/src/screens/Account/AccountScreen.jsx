@@ -1,23 +1,52 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { LastUpdated } from '../../components/LastUpdated';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SkeletonCards } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
-import { selectUser } from '../../features/Auth/sessionSlice';
+import { ROUTES } from '../../constants/routes';
+import { useAccount } from '../../services/Account/accountQueries';
 import { useSignOut } from '../../services/Auth/authQueries';
+import { CurrentPlanCard } from './CurrentPlanCard';
+import { OwnerActions } from './OwnerActions';
+import { UserCard } from './UserCard';
 
-export function AccountScreen() {
+export function AccountScreen({ navigation }) {
   const { t } = useTranslation('account');
-  const user = useSelector(selectUser);
+  const query = useAccount();
   const signOut = useSignOut();
+
   return (
-    <Screen header={<TabHeader title={t('title')} />}>
-      <Card>
-        <Text font="bold">{user?.email}</Text>
-      </Card>
-      <Button variant="secondary" icon="log-out-outline" label={t('signOut')} onPress={signOut} />
+    <Screen overlap header={<TabHeader title={t('title')} />} onRefresh={query.refetch}>
+      <UserCard account={query.data} />
+      <OfflineBanner />
+      <QueryView query={query} skeleton={<SkeletonCards count={3} />}>
+        {(account) => (
+          <>
+            <CurrentPlanCard account={account} onUpgrade={() => navigation.navigate(ROUTES.Upgrade)} />
+            {/* A new plan clears what the last restore said. */}
+            <OwnerActions key={account.plan} account={account} />
+          </>
+        )}
+      </QueryView>
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        label={t('signOut')}
+        onPress={signOut}
+        className="mt-1"
+      />
+      <View>
+        <LastUpdated at={query.dataUpdatedAt} onRefresh={query.refetch} />
+        <Text variant="caption" tone="muted" className="text-center">
+          {t('version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </View>
     </Screen>
   );
 }

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { LastUpdated } from '../../components/LastUpdated';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useDomains, useRemoveDomain } from '../../services/Domains/domainQueries';
+import { CheckNowButton } from './CheckNowButton';
+import { DomainSummary } from './DomainSummary';
+import { RecordCard } from './RecordCard';
+import { RemoveDomain } from './RemoveDomain';
+
+export function DomainDetailScreen({ route }) {
+  const { t } = useTranslation('domains');
+  const { id } = route.params;
+  const domains = useDomains();
+  // Held here, since its button and dialog go away with the domain.
+  const removal = useRemoveDomain(id);
+  const domain = domains.data?.items.find((item) => item.id === id);
+
+  return (
+    <Screen
+      header={<StackHeader title={domain?.name ?? t('detail.title')} />}
+      footer={domain && <CheckNowButton domain={domain} />}
+      onRefresh={domains.refetch}
+    >
+      <OfflineBanner />
+      <QueryView query={domains}>
+        {() =>
+          domain ? (
+            <>
+              <DomainSummary domain={domain} />
+              {domain.records.map((record) => (
+                <RecordCard key={record.purpose} record={record} />
+              ))}
+              <RemoveDomain name={domain.name} removal={removal} />
+              <LastUpdated at={domains.dataUpdatedAt} onRefresh={domains.refetch} />
+            </>
+          ) : (
+            removal.isIdle && (
+              <EmptyState
+                icon="globe-outline"
+                tone="neutral"
+                title={t('gone.title')}
+                message={t('gone.message')}
+              />
+            )
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
