@@ -8,19 +8,19 @@ const SUBJECT_MAX = 998;
 const ADDRESS_LIST_MAX = 4 * MAX_RECIPIENTS;
 const ADDRESS_TEXT_MAX = 30_000;
 
-const TOO_MANY = { error: `Give at most ${MAX_RECIPIENTS} addresses.`, abort: true };
+function isTooLong(value) {
+  const entries = Array.isArray(value) ? value : [value];
+  const texts = entries.filter((entry) => typeof entry === 'string');
+  return entries.length > ADDRESS_LIST_MAX || texts.join('').length > ADDRESS_TEXT_MAX;
+}
 
 const addresses = z.preprocess(
   (value, context) => {
     // Checked first, since zod would otherwise report on each entry of a huge list.
-    if (value?.length > (Array.isArray(value) ? ADDRESS_LIST_MAX : ADDRESS_TEXT_MAX))
-      context.addIssue(TOO_MANY.error);
+    if (isTooLong(value)) context.addIssue(`Give at most ${MAX_RECIPIENTS} addresses.`);
     return value;
   },
-  z.union(
-    [z.string(), z.array(z.string().max(ADDRESS_TEXT_MAX, TOO_MANY))],
-    'Give an address, or a list of them.',
-  ),
+  z.union([z.string(), z.array(z.string())], 'Give an address, or a list of them.'),
 );
 
 const body = z

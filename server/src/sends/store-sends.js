@@ -6,7 +6,7 @@ import { searchTextOf } from './search-terms.js';
 const INSERT = `
   WITH new_messages AS (
     INSERT INTO messages (account_id, id, domain_id, queued_sends, content)
-    SELECT $1, * FROM unnest($3::uuid[], $4::uuid[], $5::int[], $6::text[])
+    SELECT $1, * FROM unnest($3::uuid[], $4::uuid[], $5::int[], string_to_array($6, chr(10)))
   )
   INSERT INTO sends
     (account_id, status, created_at, last_event_at, id, message_id, key_id, recipient, sender, subject, search_text)
@@ -19,7 +19,7 @@ const INSERT = `
  * @property {string | null} domainId null for the test sender
  * @property {string} sender
  * @property {string} subject
- * @property {string} content what delivery needs to build the mail
+ * @property {string} content what delivery needs to build the mail, as one line of JSON
  * @property {{ id: string, recipient: string }[]} sends
  */
 
@@ -47,7 +47,9 @@ export async function storeSends(locked, mails) {
   await manager.query(INSERT, [
     account.id,
     now,
-    ...columnsOf(messages, ['messageId', 'domainId', 'sendCount', 'content']),
+    ...columnsOf(messages, ['messageId', 'domainId', 'sendCount']),
+    // As an array, pg would take most of a second to escape a large body's quotes and backslashes.
+    messages.map(({ content }) => content).join('\n'),
     ...columnsOf(sends, ['id', 'messageId', 'keyId', 'recipient', 'sender', 'subject', 'searchText']),
   ]);
   await adjustRollups(locked, [{ createdAt: now, status: 'queued', delta: sends.length }]);
