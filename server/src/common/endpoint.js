@@ -6,7 +6,7 @@ import {
   ParseUUIDPipe,
   SetMetadata,
 } from '@nestjs/common';
-import { ApiBearerAuth, ApiDefaultResponse, ApiOperation, ApiResponse } from '@nestjs/swagger';
+import { ApiBearerAuth, ApiDefaultResponse, ApiOperation, ApiParam, ApiResponse } from '@nestjs/swagger';
 import { errorSchema } from '@postlark/contract';
 import { notFound } from './api-error.js';
 
@@ -50,4 +50,8 @@ export const Endpoint = (summary, { callers, answer, status = 200 }) =>
 export const CurrentCaller = createParamDecorator((_, context) => context.switchToHttp().getRequest().caller);
 
 /** Binds the path's `:id`. Nothing can have a malformed id, so that is a 404 too. */
-export const IdOf = (thing) => Param('id', new ParseUUIDPipe({ exceptionFactory: () => notFound(thing) }));
+export const IdOf = (thing) => (target, method, index) => {
+  Param('id', new ParseUUIDPipe({ exceptionFactory: () => notFound(thing) }))(target, method, index);
+  const describe = ApiParam({ name: 'id', description: `The ${thing}’s id`, type: 'string', format: 'uuid' });
+  describe(target, method, Object.getOwnPropertyDescriptor(target, method));
+};

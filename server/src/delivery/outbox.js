@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { DataSource } from 'typeorm';
 import { Batcher } from '../common/batcher.js';
 import { SendingDomains } from '../domains/sending-domains.js';
@@ -10,6 +11,9 @@ import { ReturnAddresses } from '../sends/return-addresses.js';
  * @property {Date} createdAt
  * @property {(() => object) | null} compose gives nodemailer's message; null if the sender's domain is gone
  */
+
+// Mail programs would decode text that looks like an encoded word, line breaks and all.
+const asWritten = (text) => (text.includes('=?') ? encodeWord(text, 'B', 52) : text);
 
 /** Turns queued sends into mail. */
 @Injectable()
@@ -46,6 +50,7 @@ export class Outbox {
     const senderDomain = message.from.address.split('@')[1];
     return {
       ...message,
+      subject: asWritten(message.subject),
       envelope: { from: this.returnAddresses.issue(id, senderDomain), to: { address: recipient } },
       messageId: `<${id}@${senderDomain}>`,
       date: createdAt,

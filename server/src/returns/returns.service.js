@@ -35,6 +35,7 @@ export class ReturnsService {
     }).catch((cause) => {
       throw new Error(`HOST and RETURNS_PORT cannot be listened on: ${cause.message}`);
     });
+    this.log.info(`Listening for returned mail at smtp://${HOST}:${this.port}`);
   }
 
   async onModuleDestroy() {
