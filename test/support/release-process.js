@@ -27,6 +27,13 @@ export function launch([program, ...args], environment) {
   return launched;
 }
 
+/** Runs one of the built entries to its end, with `input` as its standard input. */
+export async function runReleaseEntry([entry, ...args], environment, input = '') {
+  const run = launch([process.execPath, `server/dist/${entry}.js`, ...args], environment);
+  run.child.stdin.end(input);
+  return { code: await run.exited, output: run.output };
+}
+
 /**
  * Starts the built release entry (`npm run build` makes it) on ports of its own, and waits until it
  * is healthy. `stop()` sends SIGTERM and `kill()` SIGKILL; both give what `exited` does.
