@@ -51,17 +51,12 @@ describe('the disk cache', () => {
   });
 
   test('keeps only a list’s first page', async () => {
-    const pages = sends.map((send, index) => ({ items: [send], nextCursor: String(index + 1) }));
-    const { queryClient } = await launch();
-    await queryClient.infiniteQuery({
-      queryKey: ['sends'],
-      queryFn: ({ pageParam }) => pages[pageParam ?? 0],
-      initialPageParam: null,
-      getNextPageParam: (page) => page.nextCursor,
-      pages: 2,
-      meta,
-    });
-    expect((await restored(['sends'])).data).toEqual({ pages: [pages[0]], pageParams: [null] });
+    const page = { items: sends, nextCursor: 'next' };
+    const { read } = await launch();
+    await read({ queryKey: ['sends'], queryFn: () => page });
+    await read({ queryKey: ['olderSends'], queryFn: () => page });
+    expect((await restored(['sends'])).data).toEqual(page);
+    expect(await restored(['olderSends'])).toBeUndefined();
   });
 
   test.each(['{"cut', 'null', '7', '{"queryKey":["account"],"payload":{},"fetchedAt":1}'])(

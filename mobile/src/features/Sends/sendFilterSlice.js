@@ -15,7 +15,7 @@ export const NO_FILTER = { status: 'all', cause: null, period: null, search: '' 
 
 export const sendFilterSlice = createSlice({
   name: 'sendFilter',
-  // `replacements` lets the screen start afresh even when a filter is replaced by its equal.
+  // `replacements` tells the search field to drop its text, also what was typed and not yet searched for.
   initialState: { filter: NO_FILTER, replacements: 0 },
   reducers: {
     statusChosen({ filter }, { payload: status }) {

@@ -1,38 +1,84 @@
-import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { LastUpdated } from '../../components/LastUpdated';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryView } from '../../components/QueryView';
+import { useIsFocused } from '@react-navigation/native';
+import { FlatList, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
-import { Text } from '../../components/Text';
-import { SEND_STATUS_TONES } from '../../constants/tones';
-import { useSends } from '../../services/Sends/sendQueries';
+import { selectSendFilter } from '../../features/Sends/sendFilterSlice';
+import { useNow } from '../../services/Clock/serverClock';
+import { useOpenSendDetail } from '../../services/Sends/openedSends';
+import { useSendList } from '../../services/Sends/useSendList';
+import { useFormat } from '../../utils/format';
+import { ListEnd } from './ListEnd';
+import { ListSummary } from './ListSummary';
+import { NewsPill } from './NewsPill';
+import { NoRows } from './NoRows';
+import { SearchHeader } from './SearchHeader';
+import { SendRow } from './SendRow';
+import { StatusChips } from './StatusChips';
+import { useReadingPosition } from './useReadingPosition';
+
+// The title and search scroll away, and the chips, which come next, stay.
+const STICKY_CHIPS = [1];
 
 export function SendsScreen() {
-  const { t } = useTranslation('sends');
-  const sends = useSends();
+  const filter = useSelector(selectSendFilter);
+  const { isReading, goToTop, listProps } = useReadingPosition(filter);
+  const list = useSendList(filter, { hold: isReading });
+  const openDetail = useOpenSendDetail();
+  const isFocused = useIsFocused();
+  const format = useFormat();
+  const now = useNow();
+
+  function restart() {
+    goToTop();
+    return list.refresh();
+  }
+
+  const chips = (
+    <View>
+      <StatusChips status={filter.status} counts={list.counts} />
+      {list.news && <NewsPill news={list.news} onPress={goToTop} />}
+    </View>
+  );
+  const summary = (
+    <ListSummary filter={filter} counts={list.counts} newest={list.newest} onRefresh={restart} />
+  );
+
   return (
-    <Screen header={<TabHeader title={t('title')} />} onRefresh={sends.refetch}>
-      <OfflineBanner />
-      <QueryView query={sends}>
-        {({ pages: [{ items }] }) =>
-          items.length === 0 ? (
-            <EmptyState icon="paper-plane-outline" message={t('empty')} />
-          ) : (
-            items.map((send) => (
-              <Card key={send.id} className="items-start gap-1">
-                <Text font="bold">{send.to}</Text>
-                <Text variant="small">{send.subject}</Text>
-                <Badge tone={SEND_STATUS_TONES[send.status]} label={t(`common:status.${send.status}`)} />
-              </Card>
-            ))
+    <Screen overlap scroll={false}>
+      <FlatList
+        {...listProps}
+        testID="send-list"
+        data={[{ id: 'chips', element: chips }, { id: 'summary', element: summary }, ...list.rows]}
+        renderItem={({ item }) =>
+          item.element ?? (
+            <SendRow send={item} age={format.relative(item.createdAt, now)} onOpen={openDetail} />
           )
         }
-      </QueryView>
-      <LastUpdated at={sends.dataUpdatedAt} onRefresh={sends.refetch} />
+        ListHeaderComponent={SearchHeader}
+        ListFooterComponent={
+          <View className="px-4 pb-4">
+            {list.rows.length > 0 || list.hasMore ? (
+              <ListEnd
+                hasMore={list.hasMore}
+                error={list.pageError}
+                total={list.rows.length}
+                onRetry={list.loadMore}
+              />
+            ) : (
+              <NoRows filter={filter} query={list.newest} />
+            )}
+          </View>
+        }
+        stickyHeaderIndices={STICKY_CHIPS}
+        refreshControl={<PullToRefresh onRefresh={restart} style={{ zIndex: 1 }} />}
+        onEndReached={isFocused && !list.pageError ? list.loadMore : undefined}
+        onEndReachedThreshold={1.5}
+        windowSize={7}
+        scrollEventThrottle={50}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
     </Screen>
   );
 }

@@ -6,35 +6,30 @@ import { ANSWER_SCHEMAS } from '../Api/apiClient';
 const PREFIX = 'cache/';
 const MAX_ENTRIES = 60;
 
-/** All that may reach the disk, by the first part of its query key. Of a paged one, the first page. */
-const RESOURCES = new Map([
-  ['account', { schema: ANSWER_SCHEMAS.getAccount }],
-  ['usage', { schema: ANSWER_SCHEMAS.getUsage }],
-  ['stats', { schema: ANSWER_SCHEMAS.getStats }],
-  ['sends', { schema: ANSWER_SCHEMAS.listSends, paged: true }],
-  ['sendCounts', { schema: ANSWER_SCHEMAS.getSendCounts }],
-  ['domains', { schema: ANSWER_SCHEMAS.listDomains }],
-  ['keys', { schema: ANSWER_SCHEMAS.listKeys }],
+/** All that may reach the disk, by the first part of its query key. Of the sends, that is first pages. */
+const SCHEMAS = new Map([
+  ['account', ANSWER_SCHEMAS.getAccount],
+  ['usage', ANSWER_SCHEMAS.getUsage],
+  ['stats', ANSWER_SCHEMAS.getStats],
+  ['sends', ANSWER_SCHEMAS.listSends],
+  ['sendCounts', ANSWER_SCHEMAS.getSendCounts],
+  ['domains', ANSWER_SCHEMAS.listDomains],
+  ['keys', ANSWER_SCHEMAS.listKeys],
 ]);
 
 function toEntry({ queryKey, meta, state }) {
-  const resource = RESOURCES.get(queryKey[0]);
-  if (!resource || !meta?.keepOffline) return null;
-  const payload = resource.schema.safeParse(resource.paged ? state.data.pages?.[0] : state.data).data;
+  const schema = SCHEMAS.get(queryKey[0]);
+  if (!schema || !meta?.keepOffline) return null;
+  const payload = schema.safeParse(state.data).data;
   return payload ? { queryKey, payload, fetchedAt: state.dataUpdatedAt } : null;
 }
 
 function fromEntry([storageKey, text]) {
   const { queryKey, payload, fetchedAt } = parseJson(text) ?? {};
-  const resource = Array.isArray(queryKey) ? RESOURCES.get(queryKey[0]) : undefined;
-  const data = resource?.schema.safeParse(payload).data;
+  const schema = Array.isArray(queryKey) ? SCHEMAS.get(queryKey[0]) : undefined;
+  const data = schema?.safeParse(payload).data;
   if (!data || !isValid(fetchedAt)) return null;
-  return {
-    storageKey,
-    queryKey,
-    fetchedAt,
-    data: resource.paged ? { pages: [data], pageParams: [null] } : data,
-  };
+  return { storageKey, queryKey, fetchedAt, data };
 }
 
 const userPrefix = (userId) => `${PREFIX}${userId}/`;
@@ -75,8 +70,6 @@ export async function restoreDiskCache(queryClient, userId) {
 export function mirrorToDisk(queryClient, userId) {
   return queryClient.getQueryCache().subscribe(({ query, action }) => {
     if (action?.type !== 'success') return;
-    // A further page leaves the first one, and so its time, as they were.
-    if (query.state.fetchMeta?.fetchMore && !action.manual) return;
     const entry = toEntry(query);
     if (!entry) return;
     AsyncStorage.setItem(userPrefix(userId) + query.queryHash, JSON.stringify(entry)).catch(

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { SEND_STATUS_TONES, TINTS } from '../../constants/tones';
+import { useFormat } from '../../utils/format';
+import { useColors } from '../../utils/useColors';
+
+const FOLDED_COUNT = 3;
+
+function CauseRow({ label, count, share, tone, selected, onPress }) {
+  const colors = useColors();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={selected}
+      onPress={onPress}
+      className={`min-h-11 flex-row items-center gap-2 rounded-xl px-2 py-1 active:opacity-60 ${selected ? TINTS[tone] : 'bg-card'}`}
+    >
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-end gap-3">
+          <Text variant="small" font={selected ? 'bold' : 'regular'} className="flex-1">
+            {label}
+          </Text>
+          <Text variant="small" font="bold">
+            {count}
+          </Text>
+        </View>
+        <View
+          className="h-1 min-w-1 rounded-full"
+          style={{ width: `${share * 100}%`, backgroundColor: colors[tone] }}
+        />
+      </View>
+      <Icon name={selected ? 'close' : 'chevron-forward'} size={16} tone={selected ? tone : 'muted'} />
+    </Pressable>
+  );
+}
+
+/** A status's causes, largest first. Pressing one narrows the list, and pressing it again undoes that. */
+export function CauseCard({ status, causes, chosen, onChoose }) {
+  const { t } = useTranslation('sends');
+  const format = useFormat();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const total = causes.reduce((sum, { count }) => sum + count, 0);
+  // The button takes the room of a row, so it never stands in for only one.
+  const folds = causes.length > FOLDED_COUNT + 1;
+  const shown =
+    folds && !isUnfolded
+      ? causes.filter(({ cause }, rank) => rank < FOLDED_COUNT || cause === chosen)
+      : causes;
+
+  return (
+    <Card padded={false} className={`px-2 pt-3 ${folds ? '' : 'pb-2'}`}>
+      <Text variant="small" font="extrabold" role="heading" className="px-2 pb-1">
+        {t(`causes.${status}`)}
+      </Text>
+      {shown.map(({ cause, count }) => (
+        <CauseRow
+          key={cause}
+          label={t(`common:cause.${cause}`)}
+          count={format.number(count)}
+          share={count / total}
+          tone={SEND_STATUS_TONES[status]}
+          selected={cause === chosen}
+          onPress={() => onChoose(cause === chosen ? null : cause)}
+        />
+      ))}
+      {folds && (
+        <Button
+          compact
+          variant="plain"
+          label={isUnfolded ? t('causes.fewer') : t('causes.all', { total: causes.length })}
+          aria-expanded={isUnfolded}
+          onPress={() => setUnfolded(!isUnfolded)}
+        />
+      )}
+    </Card>
+  );
+}

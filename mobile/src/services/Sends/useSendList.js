@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { findNews, mergeRows } from '../../features/Sends/sendRows';
+import { useOpenedSends } from './openedSends';
+import { REFRESH_MS, useNewestSends, useOlderSends, useSendCounts } from './sendQueries';
+
+/** The latest first page or, for as long as `hold` is set, the one that was there when it was set. */
+function useFirstPage(filter, { data, dataUpdatedAt }, hold) {
+  const [held, setHeld] = useState(null);
+  const latest = { filter, page: data, fetchedAt: dataUpdatedAt };
+  if (hold && held?.filter === filter) return held;
+
+  if (hold && data) setHeld(latest);
+  else if (held) setHeld(null);
+  return latest;
+}
+
+/** The counts know nothing of a search, so there are none during one. */
+function useFilterCounts({ status, cause, period, search }) {
+  const queryClient = useQueryClient();
+  const { data, refetch } = useSendCounts(period, { enabled: !search, refetchInterval: REFRESH_MS });
+  // Choosing a chip or a cause fetches its rows, and its count has to agree with them.
+  useEffect(() => {
+    queryClient.invalidateQueries({ queryKey: ['sendCounts'] }, { cancelRefetch: false });
+  }, [queryClient, status, cause]);
+  return search ? null : { data, refetch };
+}
+
+/**
+ * A filter's rows and counts.
+ * @param {import('../../features/Sends/sendFilterSlice').SendFilter} filter
+ * @param {{ hold: boolean }} options while `hold` is set, a refresh moves no row and gives `news` instead
+ */
+export function useSendList(filter, { hold }) {
+  const newest = useNewestSends(filter);
+  const { page, fetchedAt } = useFirstPage(filter, newest, hold);
+  const older = useOlderSends(filter, { page, fetchedAt });
+  const counts = useFilterCounts(filter);
+  const opened = useOpenedSends();
+
+  const pages = useMemo(() => (page ? [page, ...(older.data?.pages ?? [])] : []), [page, older.data]);
+  const rows = useMemo(() => mergeRows(pages, opened, filter), [pages, opened, filter]);
+  const hasMore = Boolean(pages.at(-1)?.nextCursor);
+
+  return {
+    rows,
+    counts: counts?.data,
+    /** The first page's query, for its time and for why there are no rows. */
+    newest,
+    news: newest.data && newest.data !== page ? findNews(page, newest.data, opened, filter) : null,
+    hasMore,
+    pageError: older.isFetching ? null : older.error,
+    loadMore() {
+      if (hasMore) older.fetchNextPage({ cancelRefetch: false });
+    },
+    refresh: () => Promise.all([newest.refetch(), counts?.refetch()]),
+  };
+}
