@@ -12,11 +12,28 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID },
-  // The offline cache holds recipients' addresses, which stay out of device backups.
-  android: { package: APP_ID, allowBackup: false },
+  android: {
+    package: APP_ID,
+    // The offline cache holds recipients' addresses, which stay out of device backups.
+    allowBackup: false,
+    // expo-screen-capture asks for these to detect screenshots. The app only blocks them.
+    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.READ_MEDIA_IMAGES'],
+  },
+  locales: {
+    fr: {
+      ios: {
+        NSFaceIDUsageDescription:
+          'Postlark utilise Face ID pour vérifier que c’est bien vous qui créez une clé d’API.',
+      },
+    },
+  },
   plugins: [
     'expo-font',
     'expo-secure-store',
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Postlark uses Face ID to check that it’s you before it creates an API key.' },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     ['expo-splash-screen', { backgroundColor: colors.ink.light }],
   ],

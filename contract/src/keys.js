@@ -5,6 +5,7 @@ import { characterCount, isSingleLine } from './text.js';
 
 export const KEY_SECRET_START = 'sk_live_';
 export const KEY_NAME_MAX = 50;
+export const MAX_ACTIVE_KEYS = 100;
 export const KEY_PERMISSIONS = ['sending', 'full'];
 
 // Soft hyphens, zero-width spaces and direction marks come along with pasted text.

@@ -4,6 +4,8 @@ import { createContext, useContext } from 'react';
  * What an entry point hands to `<App>`.
  * @typedef {object} Services
  * @property {import('../services/Api/apiClient').ApiClient} api
+ * @property {import('../services/Device/deviceLock').DeviceLock} deviceLock
+ * @property {import('../services/Device/screenGuard').ScreenGuard} screenGuard
  * @property {import('../services/Device/tokenStore').TokenStore} tokenStore
  * @property {import('../services/Device/purchases').Purchases} [purchases]
  */

@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ROUTES } from '../constants/routes';
 import { selectSessionStatus } from '../features/Auth/sessionSlice';
+import { KeyRevealScreen } from '../screens/Keys/KeyRevealScreen';
 import { useColors } from '../utils/useColors';
 import { navigationRef } from './navigationRef';
 import { AUTH_STACK, MAIN_STACK } from './stacks';
@@ -33,6 +35,12 @@ export function RootNavigator({ onReady }) {
         {(isSignedIn ? MAIN_STACK : AUTH_STACK).map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
+        {/* In neither stack, so that a session's end does not take a secret off the screen. */}
+        <Stack.Screen
+          name={ROUTES.KeyReveal}
+          component={KeyRevealScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

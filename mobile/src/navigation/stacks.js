@@ -4,6 +4,8 @@ import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { AddDomainScreen } from '../screens/Domains/AddDomainScreen';
 import { DomainDetailScreen } from '../screens/Domains/DomainDetailScreen';
 import { SendDetailScreen } from '../screens/Sends/SendDetailScreen';
+import { KeyDetailScreen } from '../screens/Keys/KeyDetailScreen';
+import { NewKeyScreen } from '../screens/Keys/NewKeyScreen';
 import { MainTabs } from './MainTabs';
 
 // Each entry holds a `Stack.Screen`'s props. A stack opens on its first.
@@ -16,4 +18,6 @@ export const MAIN_STACK = [
   { name: ROUTES.AddDomain, component: AddDomainScreen },
   { name: ROUTES.DomainDetail, component: DomainDetailScreen },
   { name: ROUTES.Upgrade, component: UpgradeScreen },
+  { name: ROUTES.KeyDetail, component: KeyDetailScreen },
+  { name: ROUTES.NewKey, component: NewKeyScreen },
 ];

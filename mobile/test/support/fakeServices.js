@@ -1,3 +1,5 @@
+import { deviceLock } from '../../../dev/mobile/browser/deviceLock';
+import { screenGuard } from '../../../dev/mobile/browser/screenGuard';
 import { createFakeClient } from '../../../dev/mobile/fakeClient';
 import { session } from '../../../dev/mobile/fakeRecords';
 
@@ -15,5 +17,7 @@ function memoryTokenStore(saved) {
 
 export const fakeServices = () => ({
   api: createFakeClient(),
+  deviceLock,
+  screenGuard,
   tokenStore: memoryTokenStore(session),
 });

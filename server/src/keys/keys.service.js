@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { foldCase } from '@postlark/contract';
+import { foldCase, MAX_ACTIVE_KEYS } from '@postlark/contract';
 import { IsNull } from 'typeorm';
 import { AccountsService } from '../accounts/accounts.service.js';
 import { fingerprintOf } from '../accounts/idempotency-key.js';
@@ -13,8 +13,6 @@ import { NoticesService } from '../mail/notices.service.js';
 import { ApiKey } from './api-key.entity.js';
 import { generateSecret, prefixOf } from './key-secret.js';
 import { newKeyNotice } from './new-key-notice.js';
-
-const MAX_ACTIVE_KEYS = 100;
 
 function present({ id, name, prefix, permission, createdAt, lastUsedAt = null, revokedAt = null }) {
   return { id, name, prefix, permission, createdAt, lastUsedAt, revokedAt };

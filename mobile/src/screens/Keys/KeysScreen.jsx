@@ -1,37 +1,90 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import { FlatList, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LastUpdated } from '../../components/LastUpdated';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { Text } from '../../components/Text';
+import { ROUTES } from '../../constants/routes';
+import { seemsStranded } from '../../features/Keys/keyAttempts';
+import { useKeyAttempts } from '../../services/Keys/attemptNotes';
 import { useKeys } from '../../services/Keys/keyQueries';
+import { useIsOnline } from '../../services/Query/connectivity';
+import { KeyRow } from './KeyRow';
+import { RevokeDialog } from './RevokeDialog';
 
-export function KeysScreen() {
+export function KeysScreen({ navigation }) {
   const { t } = useTranslation('keys');
   const keys = useKeys();
-  return (
-    <Screen header={<TabHeader title={t('title')} />} onRefresh={keys.refetch}>
+  const attempts = useKeyAttempts();
+  const isOnline = useIsOnline();
+  const [keyToRevoke, setKeyToRevoke] = useState(null);
+  const openNewKey = () => navigation.navigate(ROUTES.NewKey);
+  const newKeyButton = { icon: 'add', disabled: !isOnline, onPress: openNewKey };
+
+  const notices = (
+    <View className="gap-3">
       <OfflineBanner />
-      <QueryView query={keys}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState icon="key-outline" message={t('empty')} />
-          ) : (
-            items.map((key) => (
-              <Card key={key.id} className="items-start gap-1">
-                <Text font="bold">{key.name}</Text>
-                <Text variant="small" font="mono" tone="muted">
-                  {key.prefix}…
-                </Text>
-              </Card>
-            ))
-          )
+      {attempts.open && (
+        <Banner
+          tone="warning"
+          title={t('list.unsettledTitle', { name: attempts.open.form.name })}
+          message={t('list.unsettled')}
+          onPress={openNewKey}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TabHeader
+          title={t('title')}
+          action={<Button compact variant="onHeader" label={t('new.title')} {...newKeyButton} />}
+        />
+      }
+    >
+      <FlatList
+        data={keys.data?.items}
+        renderItem={({ item }) => (
+          <KeyRow
+            apiKey={item}
+            isStranded={seemsStranded(item, attempts)}
+            onOpen={() => navigation.navigate(ROUTES.KeyDetail, { id: item.id })}
+            onRevoke={() => setKeyToRevoke(item)}
+          />
+        )}
+        contentContainerClassName="gap-3 p-4"
+        refreshControl={<PullToRefresh onRefresh={keys.refetch} />}
+        ListHeaderComponent={!isOnline || attempts.open ? notices : null}
+        ListEmptyComponent={
+          <QueryView query={keys}>
+            {() => (
+              <EmptyState
+                icon="key-outline"
+                title={t('list.emptyTitle')}
+                message={t('list.empty')}
+                action={{ label: t('list.createFirst'), ...newKeyButton }}
+              />
+            )}
+          </QueryView>
         }
-      </QueryView>
-      <LastUpdated at={keys.dataUpdatedAt} onRefresh={keys.refetch} />
+        ListFooterComponent={<LastUpdated at={keys.dataUpdatedAt} onRefresh={keys.refetch} />}
+      />
+      {keyToRevoke && (
+        <RevokeDialog
+          apiKey={keyToRevoke}
+          keys={keys.data?.items ?? []}
+          onClose={() => setKeyToRevoke(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ const PROBE = {
 
 // The server is probed only from a failed call until it answers again, so an idle app asks for nothing.
 let inDoubt = false;
+let probePaused = false;
 
 /** Unknown, which netinfo gives as null, is not offline. */
 function reportConnection({ isConnected, isInternetReachable }) {
@@ -57,7 +58,7 @@ export function watchConnectivity(baseUrl) {
 }
 
 export function doubtConnection() {
-  if (!onlineManager.isOnline()) return;
+  if (probePaused || !onlineManager.isOnline()) return;
   inDoubt = true;
   NetInfo.refresh();
 }
@@ -65,6 +66,20 @@ export function doubtConnection() {
 export function confirmConnection() {
   inDoubt = false;
   onlineManager.setOnline(true);
+}
+
+/**
+ * For a screen during which the app must ask for nothing.
+ * @returns {() => void} allows probes again
+ */
+export function pauseProbe() {
+  probePaused = true;
+  inDoubt = false;
+  // With no doubt left, this cancels a probe that is due and starts none.
+  NetInfo.refresh();
+  return () => {
+    probePaused = false;
+  };
 }
 
 const subscribe = (listener) => onlineManager.subscribe(listener);

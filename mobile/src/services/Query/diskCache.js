@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isValid } from 'date-fns/isValid';
+import { keyAttemptsSchema } from '../../features/Keys/keyAttempts';
 import { parseJson } from '../../utils/json';
 import { ANSWER_SCHEMAS } from '../Api/apiClient';
 
@@ -15,6 +16,7 @@ const SCHEMAS = new Map([
   ['sendCounts', ANSWER_SCHEMAS.getSendCounts],
   ['domains', ANSWER_SCHEMAS.listDomains],
   ['keys', ANSWER_SCHEMAS.listKeys],
+  ['keyAttempts', keyAttemptsSchema],
 ]);
 
 function toEntry({ queryKey, meta, state }) {

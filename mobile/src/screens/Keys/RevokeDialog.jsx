@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Dialog } from '../../components/Dialog';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { isLastFullAccessKey } from '../../features/Keys/keyRules';
+import { useRevokeKey } from '../../services/Keys/keyQueries';
+import { useIsOnline } from '../../services/Query/connectivity';
+import { showToast } from '../../utils/toast';
+
+export function RevokeDialog({ apiKey, keys, onClose }) {
+  const { t } = useTranslation('keys');
+  const isOnline = useIsOnline();
+  const revocation = useRevokeKey();
+
+  function onSuccess() {
+    onClose();
+    showToast(t('revoke.done'));
+  }
+
+  return (
+    <Dialog
+      title={t('revoke.title', { name: apiKey.name })}
+      message={t('revoke.message')}
+      error={isOnline && revocation.error}
+      confirm={{
+        variant: 'danger',
+        label: t('revoke.confirm'),
+        busy: revocation.isPending,
+        disabled: !isOnline,
+        onPress: () => revocation.mutate(apiKey, { onSuccess }),
+      }}
+      onCancel={onClose}
+    >
+      {isLastFullAccessKey(apiKey, keys) && (
+        <Banner tone="warning" title={t('revoke.lastFullTitle')} message={t('revoke.lastFull')} />
+      )}
+      <OfflineBanner message={t('revoke.offline')} />
+    </Dialog>
+  );
+}
