@@ -10,6 +10,7 @@ export class MailboxError extends Error {}
 const NAME_MAX = 256;
 const QUOTED = /"(?:[^"\\]|\\.)*"/.source;
 const LIST_PIECE = new RegExp(`(?:${QUOTED}|[^",;])*(?:[,;]|$)`, 'gy');
+const EMPTY_PIECE = /^\s*[,;]?$/;
 const NAMED = new RegExp(`^(?:(${QUOTED}) *|([^<>]*))<([^<>]*)>$`);
 const ATOM = "[\\p{L}\\p{M}\\p{N}!#$%&'*+/=?^_`{|}~-]+";
 const ADDRESS = new RegExp(`^(${ATOM}(?:\\.${ATOM})*)@([\\p{L}\\p{M}\\p{N}.-]+)$`, 'u');
@@ -49,12 +50,13 @@ export function readMailboxes(text) {
   const mailboxes = [];
   let pending = '';
   for (const piece of pieces) {
+    if (!pending && EMPTY_PIECE.test(piece)) continue;
     pending += piece;
     if (!piece.includes('@')) continue;
     mailboxes.push(readMailbox(pending.replace(/[,;]$/, '').trim()));
     pending = '';
   }
-  if (pending.trim()) throw notAnAddress(pending.trim());
+  if (pending) throw notAnAddress(pending.trim());
   return mailboxes;
 }
 
