@@ -65,6 +65,7 @@ body {
 header {
   color: var(--on-ink-muted);
   text-align: center;
+  text-wrap: balance;
 }
 
 .name {

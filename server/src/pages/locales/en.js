@@ -12,7 +12,7 @@ export const en = {
   sendLink: 'Email me a link',
   forgotPassword: 'Forgot password?',
   openApp: 'Open the app',
-  signInAs: 'Sign in to the Postlark app on your phone as',
+  signInAs: 'Sign in to the Postlark app as',
   lifetime_one: 'The link works once, for {{count}} hour.',
   lifetime_other: 'The link works once, for {{count}} hours.',
   linkSent: {
@@ -39,7 +39,7 @@ export const en = {
     intro: 'We’ll email you a link to choose a new one.',
     sent: 'If this address has an account, a link is on its way to',
     choose: 'Choose a new password',
-    chooseIntro: 'This signs out every device that is signed in as',
+    chooseIntro: 'Saving it signs out every device of',
     submit: 'Save password',
     done: 'Password changed',
   },

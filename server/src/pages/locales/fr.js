@@ -7,7 +7,7 @@ export const fr = {
   sendLink: 'M’envoyer un lien',
   forgotPassword: 'Mot de passe oublié ?',
   openApp: 'Ouvrir l’application',
-  signInAs: 'Connectez-vous à l’application Postlark sur votre téléphone avec',
+  signInAs: 'Connectez-vous à l’application Postlark avec',
   lifetime_one: 'Le lien ne sert qu’une fois et reste valable {{count}} heure.',
   lifetime_other: 'Le lien ne sert qu’une fois et reste valable {{count}} heures.',
   linkSent: {
