@@ -12,6 +12,7 @@ import { FONTS } from './src/constants/fonts';
 import { ServicesContext } from './src/context/ServicesContext';
 import { openUpgrade } from './src/navigation/navigationRef';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { ErrorBoundary } from './src/screens/Crash/ErrorBoundary';
 import { createRuntime } from './src/services/runtime';
 
 SplashScreen.preventAutoHideAsync();
@@ -22,19 +23,23 @@ export function App({ services }) {
   useEffect(() => runtime.start(), [runtime]);
   useDeviceLanguage();
   const [fontsLoaded, fontError] = useFonts(FONTS);
+  // A cached answer may be what crashed a screen, and would do so again.
+  const forgetAnswers = () => runtime.queryClient.clear();
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <ServicesContext value={runtime.services}>
-          <StoreProvider store={runtime.store}>
-            <QueryClientProvider client={runtime.queryClient}>
-              {(fontsLoaded || fontError) && <RootNavigator onReady={SplashScreen.hide} />}
-              <ToastHost />
-            </QueryClientProvider>
-          </StoreProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ErrorBoundary crashReporter={services.crashReporter} onRestart={forgetAnswers}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ServicesContext value={runtime.services}>
+            <StoreProvider store={runtime.store}>
+              <QueryClientProvider client={runtime.queryClient}>
+                {(fontsLoaded || fontError) && <RootNavigator onReady={SplashScreen.hide} />}
+                <ToastHost />
+              </QueryClientProvider>
+            </StoreProvider>
+          </ServicesContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ErrorBoundary>
   );
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { INPUT_MESSAGES } from './errors.js';
 import { id, time } from './fields.js';
 
+export const ACCESS_TOKEN_START = 'pl_session_';
+
 /** A user's address: trimmed, and the same in any letter case. */
 export const userEmailSchema = z
   .string(INPUT_MESSAGES.emailRequired)

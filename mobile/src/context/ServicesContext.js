@@ -7,6 +7,7 @@ import { createContext, useContext } from 'react';
  * @property {import('../services/Device/deviceLock').DeviceLock} deviceLock
  * @property {import('../services/Device/screenGuard').ScreenGuard} screenGuard
  * @property {import('../services/Device/tokenStore').TokenStore} tokenStore
+ * @property {import('../services/Device/crashReporter').CrashReporter} crashReporter
  * @property {import('../services/Device/purchases').Purchases} [purchases]
  */
 

@@ -1,6 +1,8 @@
 import { createStore } from '../store/store';
 import { createSession } from './Auth/session';
+import { createTokensToEnd } from './Auth/tokensToEnd';
 import { syncClock } from './Clock/serverClock';
+import { scrubError } from './Crash/scrubError';
 import { watchConnectivity } from './Query/connectivity';
 import { createQueryClient } from './Query/queryClient';
 
@@ -9,10 +11,11 @@ import { createQueryClient } from './Query/queryClient';
  * @param {import('../context/ServicesContext').Services} services
  */
 export function createRuntime(services, { onPlanRequired }) {
-  const { api, tokenStore } = services;
+  const { api, tokenStore, crashReporter } = services;
   const store = createStore();
   const queryClient = createQueryClient({ onUnauthorized: () => session.expire(), onPlanRequired });
-  const session = createSession({ api, tokenStore, store, queryClient });
+  const tokensToEnd = createTokensToEnd({ api, tokenStore });
+  const session = createSession({ api, tokenStore, tokensToEnd, store, queryClient });
 
   return {
     store,
@@ -20,9 +23,11 @@ export function createRuntime(services, { onPlanRequired }) {
     services: { ...services, session },
     /** @returns {() => void} stops it */
     start() {
+      crashReporter.recordUncaught(scrubError);
       api.onServerTime(syncClock);
       session.restore();
-      return watchConnectivity(api.baseUrl);
+      const stops = [watchConnectivity(api.baseUrl), tokensToEnd.keepTrying()];
+      return () => stops.forEach((stop) => stop());
     },
   };
 }

@@ -4,6 +4,7 @@ import { createFakeClient } from '../../../dev/mobile/fakeClient';
 import { session } from '../../../dev/mobile/fakeRecords';
 
 function memoryTokenStore(saved) {
+  let tokensToEnd = [];
   return {
     load: async () => saved,
     async save(next) {
@@ -12,6 +13,10 @@ function memoryTokenStore(saved) {
     async clear() {
       saved = null;
     },
+    loadTokensToEnd: async () => tokensToEnd,
+    async saveTokensToEnd(tokens) {
+      tokensToEnd = tokens;
+    },
   };
 }
 
@@ -19,5 +24,6 @@ export const fakeServices = () => ({
   api: createFakeClient(),
   deviceLock,
   screenGuard,
+  crashReporter: { record: jest.fn(), recordUncaught: jest.fn() },
   tokenStore: memoryTokenStore(session),
 });

@@ -1,12 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { ACCESS_TOKEN_START } from '@postlark/contract';
 import { ApiError } from '../common/api-error.js';
 import { CALLERS, Callers } from '../common/endpoint.js';
 import { Settings } from '../common/settings.js';
 import { bearerOf } from '../common/tokens.js';
 import { RateLimits } from '../database/rate-limits.js';
 import { KeyAuthenticator } from '../keys/key-authenticator.js';
-import { ACCESS_TOKEN_START, SessionsService } from '../sessions/sessions.service.js';
+import { SessionsService } from '../sessions/sessions.service.js';
 
 /** Stands before every route: finds out who is calling, and whether the route admits them. */
 @Injectable()

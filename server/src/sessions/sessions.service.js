@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getRepositoryToken } from '@nestjs/typeorm';
-import { addMs, DAY_MS, HOUR_MS } from '@postlark/contract';
+import { ACCESS_TOKEN_START, addMs, DAY_MS, HOUR_MS } from '@postlark/contract';
 import { LessThanOrEqual } from 'typeorm';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
@@ -10,7 +10,6 @@ import { randomToken, sha256 } from '../common/tokens.js';
 import { CredentialsService } from './credentials.service.js';
 import { Session } from './session.entity.js';
 
-export const ACCESS_TOKEN_START = 'pl_session_';
 const LIFETIME_MS = 30 * DAY_MS;
 
 @Injectable()

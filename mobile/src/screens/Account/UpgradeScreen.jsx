@@ -1,4 +1,4 @@
-import { PAID_PLAN_IDS, PLANS } from '@postlark/contract';
+import { PAID_PLAN_IDS, PLANS, TEST_ALLOWANCE } from '@postlark/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,6 +34,9 @@ export function UpgradeScreen({ navigation }) {
   const footer = chosen && (
     <>
       <CheckoutNotice account={account} checkout={checkout} />
+      <Text variant="caption" tone="muted" className="text-center">
+        {t('upgrade.charge', { price: priceOf(chosen) })}
+      </Text>
       <Button
         label={t('upgrade.buy', { plan: PLANS[chosen].name })}
         busy={checkout.isBuying}
@@ -57,7 +60,15 @@ export function UpgradeScreen({ navigation }) {
       <QueryView query={account ? shop : accountQuery} skeleton={<SkeletonCards count={2} />}>
         {({ isOpen }) => (
           <>
-            {obstacle && <ObstacleNotice obstacle={obstacle} />}
+            {obstacle ? (
+              <ObstacleNotice obstacle={obstacle} />
+            ) : (
+              <Text tone="muted" className="px-1">
+                {t(account.plan === 'free' ? 'upgrade.leadFree' : 'upgrade.leadPaid', {
+                  total: TEST_ALLOWANCE.total,
+                })}
+              </Text>
+            )}
             <View role={chosen && 'radiogroup'} className="gap-3">
               {PAID_PLAN_IDS.map((plan) => (
                 <PlanOption

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { signInSchema } from '@postlark/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { selectSessionStatus } from '../../features/Auth/sessionSlice';
 import { describeError } from '../../services/Api/describeError';
 import { useSignIn } from '../../services/Auth/authQueries';
+import { withholdFromReports } from '../../services/Crash/scrubError';
 
 const REFUSALS = { invalid_credentials: 'wrongCredentials', account_locked: 'locked' };
 
@@ -30,10 +31,11 @@ export function SignInForm() {
   const { t } = useTranslation('auth');
   const signIn = useSignIn();
   const [passwordShown, setPasswordShown] = useState(false);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
+  useEffect(() => withholdFromReports(() => getValues('password')), [getValues]);
   const submit = handleSubmit((credentials) => {
     if (!signIn.isPending) signIn.mutate(credentials);
   });

@@ -5,6 +5,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { outstandingFirst } from '../../features/Domains/verification';
 import { useDomains, useRemoveDomain } from '../../services/Domains/domainQueries';
 import { CheckNowButton } from './CheckNowButton';
 import { DomainSummary } from './DomainSummary';
@@ -31,7 +32,7 @@ export function DomainDetailScreen({ route }) {
           domain ? (
             <>
               <DomainSummary domain={domain} />
-              {domain.records.map((record) => (
+              {outstandingFirst(domain.records).map((record) => (
                 <RecordCard key={record.purpose} record={record} />
               ))}
               <RemoveDomain name={domain.name} removal={removal} />

@@ -16,6 +16,7 @@ function RecordPart({ record, part }) {
   const purpose = t(`purpose.${record.purpose}`);
   const text = record[part];
   const isLong = text.length > FOLD_ABOVE;
+  const isFolded = isLong && !isUnfolded;
 
   return (
     <View className="flex-row rounded-2xl bg-page py-1.5 pl-3 pr-1">
@@ -23,7 +24,7 @@ function RecordPart({ record, part }) {
         <Text variant="caption" tone="muted">
           {t(`record.${part}`)}
         </Text>
-        <Text selectable variant="small" font="mono" numberOfLines={isLong && !isUnfolded ? 3 : undefined}>
+        <Text selectable={!isFolded} variant="small" font="mono" numberOfLines={isFolded ? 3 : undefined}>
           {text}
         </Text>
       </View>

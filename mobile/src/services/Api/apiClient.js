@@ -13,7 +13,7 @@ import * as contract from '@postlark/contract';
  * @property {(token: string | null) => void} setAccessToken calls under way with another token end as `cancelled`
  * @property {(listener: (serverMs: number) => void) => void} onServerTime sets who hears the server's clock
  * @property {(credentials: { email: string, password: string }) => Promise<object>} signIn
- * @property {() => Promise<object>} signOut
+ * @property {(token: string) => Promise<object>} signOut ends that token, whoever is signed in
  * @property {(options?: ReadOptions) => Promise<object>} getAccount
  * @property {(options?: ReadOptions) => Promise<object>} getUsage
  * @property {(period: 'today' | 'month', options?: ReadOptions) => Promise<object>} getStats

@@ -15,7 +15,7 @@ const remove = (path) => ({ method: 'DELETE', path });
 
 const REQUESTS = {
   signIn: (credentials) => post('/session', credentials),
-  signOut: () => remove('/session'),
+  signOut: (ownToken) => ({ ...remove('/session'), ownToken }),
   getAccount: (options) => get('/account', options),
   getUsage: (options) => get('/usage', options),
   getStats: (period, options) => get(withQuery('/stats', { period }), options),
@@ -39,8 +39,8 @@ export function createHttpClient(address) {
   let accessToken = null;
   let serverTimeListener;
 
-  async function call({ method, path, body, signal, idempotencyKey }, schema) {
-    const token = accessToken;
+  async function call({ method, path, body, signal, idempotencyKey, ownToken }, schema) {
+    const token = ownToken ?? accessToken;
     const headers = filledEntries({
       Accept: 'application/json',
       Authorization: token && `Bearer ${token}`,
@@ -54,7 +54,7 @@ export function createHttpClient(address) {
       signal,
     }).finally(() => {
       // Whatever became of an earlier session's call, the present one must not act on it.
-      if (token !== accessToken) throw new ApiError('cancelled');
+      if (!ownToken && token !== accessToken) throw new ApiError('cancelled');
     });
 
     const data = readAnswer(answer, schema);

@@ -3,11 +3,13 @@ import { signedIn, signedOut } from '../../features/Auth/sessionSlice';
 import { mirrorToDisk, restoreDiskCache, wipeDiskCache } from '../Query/diskCache';
 
 /** Begins and ends sessions. Only the server says that one has expired: the device's clock may be wrong. */
-export function createSession({ api, tokenStore, store, queryClient }) {
+export function createSession({ api, tokenStore, tokensToEnd, store, queryClient }) {
+  let token = null;
   let stopMirroring;
 
   function begin({ userId, email, accessToken }) {
-    api.setAccessToken(accessToken);
+    token = accessToken;
+    api.setAccessToken(token);
     stopMirroring?.();
     stopMirroring = mirrorToDisk(queryClient, userId);
     store.dispatch(signedIn({ userId, email }));
@@ -15,6 +17,7 @@ export function createSession({ api, tokenStore, store, queryClient }) {
 
   async function end({ expired }) {
     stopMirroring?.();
+    token = null;
     api.setAccessToken(null);
     store.dispatch(signedOut({ expired }));
     queryClient.clear();
@@ -42,9 +45,8 @@ export function createSession({ api, tokenStore, store, queryClient }) {
     },
 
     /** Does not wait for the server, so that it works offline. */
-    signOut() {
-      api.signOut().catch(() => {});
-      return end({ expired: false });
+    async signOut() {
+      if (token) await Promise.all([tokensToEnd.add(token), end({ expired: false })]);
     },
 
     expire: () => end({ expired: true }),

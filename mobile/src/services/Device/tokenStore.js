@@ -6,10 +6,13 @@ import * as SecureStore from 'expo-secure-store';
  * @typedef {object} TokenStore
  * @property {() => Promise<object | null>} load
  * @property {(session: object) => Promise<void>} save
- * @property {() => Promise<void>} clear
+ * @property {() => Promise<void>} clear removes the session
+ * @property {() => Promise<string[]>} loadTokensToEnd signed-out tokens that the server has yet to hear of
+ * @property {(tokens: string[]) => Promise<void>} saveTokensToEnd
  */
 
 const SESSION_KEY = 'session';
+const TO_END_KEY = 'tokens-to-end';
 const KEYCHAIN = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 // The iOS keychain outlives the app and AsyncStorage does not: a session with no mark is an earlier install's.
@@ -34,4 +37,6 @@ export const tokenStore = {
       SecureStore.deleteItemAsync(SESSION_KEY, KEYCHAIN),
     ]);
   },
+  loadTokensToEnd: async () => JSON.parse(await SecureStore.getItemAsync(TO_END_KEY, KEYCHAIN)) ?? [],
+  saveTokensToEnd: (tokens) => SecureStore.setItemAsync(TO_END_KEY, JSON.stringify(tokens), KEYCHAIN),
 };
