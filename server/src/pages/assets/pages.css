@@ -107,6 +107,10 @@ strong {
   font-weight: 700;
 }
 
+strong {
+  word-break: break-all;
+}
+
 label,
 .note,
 .banner {
