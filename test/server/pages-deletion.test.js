@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addMs, DAY_MS, PLANS } from '@postlark/contract';
+import { DataSource } from 'typeorm';
 import { writeLocalReceipt } from '../../dev/local-receipts.js';
 import { JobQueue } from '../../server/src/database/job-queue.js';
+import { QUEUES } from '../../server/src/database/queues.js';
 import { LinksService } from '../../server/src/pages/links.service.js';
 import { ok, outcome } from '../support/api-caller.js';
 import { eventually } from '../support/eventually.js';
@@ -53,6 +56,18 @@ async function assertShutOut(account) {
     assert.equal(await signIn(user), '401 invalid_credentials');
   }
 }
+
+test('a whole backlog can be dropped from a queue that was empty when last analysed', async () => {
+  const queue = world.app.get(JobQueue);
+  const { manager } = world.app.get(DataSource);
+  for (const length of [400, 20_000]) {
+    const ids = Array.from({ length }, () => randomUUID());
+    await world.query(`INSERT INTO pgboss.job (name, id) SELECT 'deliveries', unnest($1::uuid[])`, [ids]);
+    await queue.remove(manager, QUEUES.deliveries, ids);
+    assert.deepEqual(await world.query('SELECT count(*) FROM pgboss.job'), [{ count: 0 }]);
+    await world.query('ANALYZE pgboss.job');
+  }
+});
 
 test('a member is told that only the owner can delete', async () => {
   const member = await (await world.createAccount()).addMember();

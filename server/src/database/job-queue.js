@@ -40,7 +40,8 @@ export class JobQueue {
   }
 
   async remove(manager, queue, ids) {
-    await this.boss.deleteJob(queue.name, ids, inTransaction(manager));
+    // pg-boss's own statement compares each id with each job while the planner takes the queue for empty.
+    await manager.query('DELETE FROM pgboss.job WHERE name = $1 AND id = ANY($2)', [queue.name, ids]);
   }
 
   /** Removes the jobs whose data has one of `values` in `field`, also those given up on and archived. */

@@ -65,7 +65,7 @@ export class DeletionService {
 
   async #erase({ manager, account }) {
     const { sendIds, isFinished } = await eraseSomeHistory(manager, account.id);
-    if (sendIds.length > 0) await this.jobs.remove(manager, QUEUES.deliveries, sendIds);
+    await this.jobs.remove(manager, QUEUES.deliveries, sendIds);
     for (const queue of [QUEUES.removedDomains, QUEUES.deletedAccounts]) {
       await this.jobs.removeWhere(manager, queue, 'accountId', [account.id]);
     }
