@@ -5,14 +5,6 @@ import { LOOPBACK } from './ports.js';
 const DEV_APP = join(import.meta.dirname, '../mobile');
 const EXPO = import.meta.resolve('expo/bin/cli');
 
-const onLoopback = {
-  args: ['--localhost'],
-  // Otherwise Expo announces itself on the local network, and downloads its debugger, even when offline.
-  env: { EXPO_UNSTABLE_HEADLESS: '1' },
-};
-
-const onLan = (address) => ({ args: ['--lan'], env: { REACT_NATIVE_PACKAGER_HOSTNAME: address } });
-
 async function fetchOnceUp(url, signal) {
   for (;;) {
     const response = await fetch(url, { signal }).catch(() => null);
@@ -27,20 +19,20 @@ async function fetchOnceUp(url, signal) {
  * @returns {Promise<void>} settled once the browser's bundle is built
  */
 export async function startBundler(lifetime, { ports, apiUrl, lanAddress }) {
-  const reach = lanAddress ? onLan(lanAddress) : onLoopback;
-  const args = ['start', '--dev-client', '--port', String(ports.app), ...reach.args];
+  const args = ['start', '--dev-client', '--port', String(ports.app), lanAddress ? '--lan' : '--localhost'];
   const env = {
     ...process.env,
-    ...reach.env,
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
     EXPO_PUBLIC_API_URL: apiUrl,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
+    // Otherwise Expo announces itself on the local network, and downloads its debugger, even when offline.
+    EXPO_UNSTABLE_HEADLESS: '1',
     // Metro does not watch files while this is set.
     CI: undefined,
   };
-  // Expo's terminal menu takes Ctrl-C for itself, and then exits with 0.
-  lifetime.fork(EXPO, { args, env, cwd: DEV_APP }, (how, code) =>
-    lifetime.end(code === 0 ? null : new Error(`The app’s bundler stopped (${how}).`)),
+  lifetime.fork(EXPO, { args, env, cwd: DEV_APP }, (how) =>
+    lifetime.end(new Error(`The app’s bundler stopped (${how}).`)),
   );
 
   const appUrl = `http://${LOOPBACK}:${ports.app}`;

@@ -17,7 +17,7 @@ export class Lifetime {
   /**
    * Starts a Node.js process.
    * @param {import('node:child_process').ForkOptions & { args?: string[], imports?: string[] }} options
-   * @param {(how: string, code: number | null) => void} onDeath called if it ends without being stopped
+   * @param {(how: string) => void} onDeath called if it ends without being stopped
    * @returns {{ child: import('node:child_process').ChildProcess, stop: () => Promise<void> }}
    */
   fork(file, { args = [], imports = [], ...options }, onDeath) {
@@ -25,7 +25,7 @@ export class Lifetime {
     const execArgv = [END_WITH_PARENT, ...imports].map((url) => `--import=${url}`);
     const child = fork(new URL(file), args, { ...options, execArgv }).on('error', this.end);
     const exited = new Promise((resolve) => child.once('exit', resolve));
-    const reportDeath = (code, signal) => onDeath(signal ?? `exit code ${code}`, code);
+    const reportDeath = (code, signal) => onDeath(signal ?? `exit code ${code}`);
     child.once('exit', reportDeath);
 
     async function stop() {
