@@ -32,7 +32,7 @@ export function PlanOption({ plan, price, isCurrent, isChosen, disabled, onChoos
         {onChoose && (
           <Icon
             name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-            size={26}
+            size={24}
             tone={isChosen ? 'good' : 'outline'}
           />
         )}
@@ -55,7 +55,7 @@ export function PlanOption({ plan, price, isCurrent, isChosen, disabled, onChoos
       aria-checked={isChosen}
       disabled={disabled}
       onPress={onChoose}
-      className={`gap-1.5 rounded-card border-2 bg-card p-[15px] active:opacity-70 ${isChosen ? 'border-good' : 'border-line'}`}
+      className={`gap-1.5 rounded-card bg-card active:opacity-70 ${isChosen ? 'border-2 border-good p-[15px]' : 'border border-line p-4'}`}
     >
       {content}
     </Pressable>

@@ -10,6 +10,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { ROUTES } from '../../constants/routes';
 import { useAddDomain } from '../../services/Domains/domainQueries';
 import { useIsOnline } from '../../services/Query/connectivity';
+import { DiscardQuestion } from './DiscardQuestion';
 import { SetupSteps } from './SetupSteps';
 
 /** The name has passed the shared rules, so the server can only object to whose it is, or to one more. */
@@ -23,7 +24,7 @@ export function AddDomainScreen({ navigation }) {
   const { t } = useTranslation('domains');
   const isOnline = useIsOnline();
   const addition = useAddDomain((error) => refusalOf(error) !== null);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(newDomainSchema),
     defaultValues: { name: '' },
   });
@@ -61,6 +62,7 @@ export function AddDomainScreen({ navigation }) {
         onSubmitEditing={submit}
       />
       <SetupSteps />
+      <DiscardQuestion hasText={formState.isDirty && !addition.isPending} />
     </Screen>
   );
 }
