@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS, SEND_CAUSES } from '@postlark/contract';
+import { Semaphore } from 'async-mutex';
 import fc from 'fast-check';
 import nodemailer from 'nodemailer';
-import PQueue from 'p-queue';
 import { takeTurnBy, TOO_LATE } from '../src/common/timely-turn.js';
 import { firstJob, retryJob } from '../src/delivery/delivery-jobs.js';
 import { outcomeOfFailure } from '../src/delivery/smtp-outcome.js';
@@ -79,14 +79,12 @@ test('TLS is required off loopback, unless the address turns it off', () => {
   assert.deepEqual(Object.fromEntries(Object.keys(expected).map((url) => [url, tlsOf(url)])), expected);
 });
 
-test('a task still waiting at its deadline leaves the queue, and one that has begun runs on', async (t) => {
-  t.mock.timers.enable({ apis: ['setTimeout'] });
-  const queue = new PQueue({ concurrency: 1 });
+test('a task still waiting at its deadline is never run, and one that has begun runs on', async () => {
+  const room = new Semaphore(1);
   const turn = { startBy: performance.now() + MINUTE_MS, priority: 0 };
   let finish;
-  const running = takeTurnBy(queue, turn, () => new Promise((resolve) => (finish = resolve)));
-  const waiting = takeTurnBy(queue, turn, assert.fail);
-  t.mock.timers.tick(MINUTE_MS);
+  const running = takeTurnBy(room, turn, () => new Promise((resolve) => (finish = resolve)));
+  const waiting = takeTurnBy(room, { ...turn, startBy: performance.now() + 20 }, assert.fail);
   assert.equal(await waiting, TOO_LATE);
   finish('sent');
   assert.equal(await running, 'sent');

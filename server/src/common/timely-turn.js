@@ -1,21 +1,19 @@
+import { withTimeout } from 'async-mutex';
+
 /** What {@link takeTurnBy} gives in place of a result, for a task that it never ran. */
-export const TOO_LATE = Symbol('too late');
+export const TOO_LATE = new Error('The turn came too late.');
 
 /**
- * Runs `task` in a queue, unless `startBy` comes before its turn. A task that has begun is never cut short.
- * @param {import('p-queue').default} queue
- * @param {{ startBy: number, priority: number }} turn `startBy` is in the terms of `performance.now()`,
- *   and a higher priority goes first
+ * Runs `task` once there is room, unless `startBy` comes first. A task that has begun is never cut short.
+ * @param {import('async-mutex').Semaphore} room
+ * @param {{ startBy: number, priority: number, weight?: number }} turn `startBy` is in the terms of
+ *   `performance.now()`, and a higher priority goes first
  */
-export async function takeTurnBy(queue, { startBy, priority }, task) {
-  const waiting = new AbortController();
-  const timer = setTimeout(() => waiting.abort(TOO_LATE), Math.max(0, startBy - performance.now()));
-  const begin = () => {
-    clearTimeout(timer);
-    return performance.now() < startBy ? task() : TOO_LATE;
-  };
+export async function takeTurnBy(room, { startBy, ...claim }, task) {
+  const waitMs = startBy - performance.now();
+  if (waitMs <= 0) return TOO_LATE;
   try {
-    return await queue.add(begin, { priority, signal: waiting.signal });
+    return await withTimeout(room, waitMs, TOO_LATE).runExclusive(task, claim);
   } catch (error) {
     if (error === TOO_LATE) return TOO_LATE;
     throw error;

@@ -8,9 +8,12 @@ export const GIVE_UP_AFTER_MS = DAY_MS;
 // A job has its send's id, so a send can never have two.
 const jobFor = (sendId, data) => ({ id: sendId, priority: data.priority, data });
 
-/** Priority falls with the log of the account's backlog, so that a bulk run can't hold up others' mail. */
-export const firstJob = (sendId, backlog) =>
-  jobFor(sendId, { priority: -Math.floor(Math.log2(backlog + 1)), tries: 0 });
+/**
+ * Priority falls with the log of the account's backlog, so that a bulk run can't hold up others' mail.
+ * @param {number} [size] the length of the stored content, so that a worker can make room before loading it
+ */
+export const firstJob = (sendId, backlog, size) =>
+  jobFor(sendId, { priority: -Math.floor(Math.log2(backlog + 1)), tries: 0, size });
 
 /** The job after a deferral. The wait doubles each time, and the last one ends at the 24-hour mark. */
 export function retryJob({ id, data }, ageMs) {

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import PQueue from 'p-queue';
+import { Semaphore } from 'async-mutex';
 import { LOG } from '../common/log.js';
 import { Settings } from '../common/settings.js';
 import { takeTurnBy, TOO_LATE } from '../common/timely-turn.js';
@@ -12,6 +12,7 @@ import { DOMAIN_REMOVED } from './removed-domains.worker.js';
 import { outcomeOfFailure } from './smtp-outcome.js';
 
 const JOBS_IN_HAND = 400;
+const CHARACTERS_IN_MEMORY = 16_000_000;
 // An attempt begun later than this could outlive its job, and another process would send it again.
 const START_WITHIN_MS = 4000;
 
@@ -26,10 +27,12 @@ const NOT_SIGNED = {
 @Injectable()
 @Dependencies(JobQueue, Outbox, Relay, OutcomeRecorder, Settings, LOG)
 export class DeliveryWorker {
+  #memory = new Semaphore(CHARACTERS_IN_MEMORY);
+
   constructor(jobs, outbox, relay, recorder, settings, log) {
     Object.assign(this, { jobs, outbox, relay, recorder, log });
-    // A body can be 2 MB, so only those on a connection, or next in line for one, are in memory.
-    this.loadedMail = new PQueue({ concurrency: 2 * settings.SMTP_CONNECTIONS });
+    // However small they are, only mails on a connection or next in line for one are loaded.
+    this.leastWeight = Math.floor(CHARACTERS_IN_MEMORY / (2 * settings.SMTP_CONNECTIONS));
   }
 
   onModuleInit() {
@@ -38,7 +41,8 @@ export class DeliveryWorker {
 
   async #deliver(job, putBack) {
     const turn = { startBy: performance.now() + START_WITHIN_MS, priority: job.data.priority };
-    const attempt = await takeTurnBy(this.loadedMail, turn, () => this.#attempt(job.id, turn));
+    const weight = Math.max(job.data.size ?? 0, this.leastWeight);
+    const attempt = await takeTurnBy(this.#memory, { ...turn, weight }, () => this.#attempt(job.id, turn));
     if (!attempt) return this.recorder.discard(job);
     if (attempt === TOO_LATE) return putBack();
     return this.recorder.record({ job, ...attempt });

@@ -90,8 +90,8 @@ export class EmailsService {
     if (mails.length > 0) {
       await storeSends(locked, mails);
       const jobs = mails
-        .flatMap(({ sends }) => sends)
-        .map(({ id }, index) => firstJob(id, quota.backlog + index));
+        .flatMap(({ sends, content }) => sends.map(({ id }) => ({ id, size: content.length })))
+        .map(({ id, size }, index) => firstJob(id, quota.backlog + index, size));
       await this.jobs.add(locked.manager, QUEUES.deliveries, jobs);
       await quota.save();
       await earlier.save();

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Semaphore } from 'async-mutex';
 import nodemailer from 'nodemailer';
-import PQueue from 'p-queue';
 import { Settings } from '../common/settings.js';
 import { takeTurnBy } from '../common/timely-turn.js';
 import { relayOptions } from './relay-options.js';
@@ -11,12 +11,12 @@ import { relayOptions } from './relay-options.js';
 export class Relay {
   constructor(settings) {
     this.transport = nodemailer.createTransport(relayOptions(settings));
-    this.connections = new PQueue({ concurrency: settings.SMTP_CONNECTIONS });
+    this.connections = new Semaphore(settings.SMTP_CONNECTIONS);
   }
 
   /** Sends a mail on the next free connection, ahead of customers' mail. */
   sendFirst(mail) {
-    return this.connections.add(() => this.transport.sendMail(mail), { priority: 1 });
+    return this.connections.runExclusive(() => this.transport.sendMail(mail), { priority: 1 });
   }
 
   /**
