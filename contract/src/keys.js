@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { INPUT_MESSAGES } from './errors.js';
-import { id, time } from './fields.js';
+import { anyCase, id, time } from './fields.js';
 import { characterCount, isSingleLine } from './text.js';
 
 export const KEY_SECRET_START = 'sk_live_';
@@ -23,7 +23,7 @@ export const newKeySchema = z.object({
     .refine((name) => characterCount(name) <= KEY_NAME_MAX, INPUT_MESSAGES.keyNameTooLong)
     .refine(isSingleLine, INPUT_MESSAGES.keyNameNotPlain)
     .describe(`1 to ${KEY_NAME_MAX} characters, unique among active keys in any letter case`),
-  permission: z.enum(KEY_PERMISSIONS),
+  permission: anyCase(z.enum(KEY_PERMISSIONS)),
 });
 
 export const apiKeySchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { HOUR_MS } from './calendar.js';
-import { count, id, time } from './fields.js';
+import { anyCase, count, id, time } from './fields.js';
 import { apiKeySchema } from './keys.js';
 import { isStorableText } from './text.js';
 
@@ -79,8 +79,6 @@ const filter = (schema) =>
   z
     .preprocess((value) => (typeof value === 'string' ? value.trim() || undefined : value), schema.optional())
     .optional();
-
-const anyCase = (schema) => z.preprocess((value) => String(value).toLowerCase(), schema);
 
 const bound = z.iso
   .datetime({ offset: true, error: 'Give an ISO time with its zone, such as 2027-01-31T09:00:00Z.' })

@@ -91,3 +91,7 @@ test('an email is trimmed and matched in any case', () => {
   assert.equal(userEmailSchema.parse(' Ops+CI@Example.COM\r\n'), 'ops+ci@example.com');
   assert.equal(faultOf(userEmailSchema, 'ops'), INPUT_MESSAGES.emailInvalid);
 });
+
+test('a key’s permission is read in any letter case', () => {
+  assert.equal(newKeySchema.parse({ name: 'staging', permission: ' Full ' }).permission, 'full');
+});

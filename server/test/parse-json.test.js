@@ -29,3 +29,9 @@ test('a byte order mark is skipped, and another encoding is refused', () => {
   assert.equal(parseJson(Buffer.from('\ufeff"é"')), 'é');
   assert.throws(() => parseJson(Buffer.from('"é"', 'latin1')), /UTF-8/);
 });
+
+test('broken JSON is refused with the place of the fault, and none of its text', () => {
+  assert.throws(() => parseJson(Buffer.from('{"password":"hunter2",}')), {
+    message: 'The body is not valid JSON at position 22.',
+  });
+});

@@ -149,3 +149,12 @@ test('a huge or deeply nested field is refused by name', async () => {
   }
   assert.equal(await outcome(world.as().post('/session', '['.repeat(8000) + ']'.repeat(8000))), INVALID);
 });
+
+test('a body of another type is told which header to send, whatever its size', async () => {
+  for (const type of ['text/plain', 'application/x-www-form-urlencoded']) {
+    for (const text of ['Hello', 'x'.repeat(30_000)]) {
+      const { body } = await paid.send({ text }, { 'Content-Type': type });
+      assert.match(body.message, /Content-Type: application\/json/);
+    }
+  }
+});

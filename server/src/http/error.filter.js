@@ -3,14 +3,18 @@ import { ApiError, notFound } from '../common/api-error.js';
 import { isDatabaseAway } from '../database/availability.js';
 import { bodyTooLarge } from './json-bodies.js';
 
+const notJson = () =>
+  new ApiError('validation_error', 'Send JSON, with the header "Content-Type: application/json".');
+
 function fromFramework(exception, request) {
   switch (exception.getStatus()) {
     case 404:
       return notFound('route');
     case 413:
-      return bodyTooLarge(request.routeOptions.bodyLimit);
+      // Fastify itself reads only forms.
+      return request.routeOptions.config.isPage ? bodyTooLarge(request.routeOptions.bodyLimit) : notJson();
     case 415:
-      return new ApiError('validation_error', 'Send JSON, with the header "Content-Type: application/json".');
+      return notJson();
     default:
       return new ApiError('validation_error', exception.message);
   }

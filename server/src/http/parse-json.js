@@ -42,6 +42,12 @@ function requireFewValues(bytes) {
   }
 }
 
+// JSON.parse's own message quotes the body, which may hold a password.
+function describeFault(error) {
+  if (!(error instanceof SyntaxError)) return 'The body is not in UTF-8.';
+  return `The body is not valid JSON${/ at position \d+/.exec(error.message) ?? ''}.`;
+}
+
 /** @param {Buffer} bytes a request's body */
 export function parseJson(bytes) {
   // Clients send a JSON content type with no body on DELETE.
@@ -49,8 +55,7 @@ export function parseJson(bytes) {
   requireFewValues(bytes);
   try {
     return JSON.parse(utf8.decode(bytes));
-  } catch {
-    // JSON.parse's own message quotes the body, which may hold a password.
-    throw new ApiError('validation_error', 'The body is not valid JSON in UTF-8.');
+  } catch (error) {
+    throw new ApiError('validation_error', describeFault(error));
   }
 }
