@@ -71,5 +71,9 @@ export const createDatabase = (url, options = '') =>
     `CREATE DATABASE ${quotedName(url)} TEMPLATE template0 ENCODING 'UTF8' ${options}`,
   );
 
-export const dropDatabase = (url) =>
-  runOnce(withDatabase(url, 'postgres'), `DROP DATABASE IF EXISTS ${quotedName(url)} WITH (FORCE)`);
+export function dropDatabase(url) {
+  const drop = (options) =>
+    runOnce(withDatabase(url, 'postgres'), `DROP DATABASE IF EXISTS ${quotedName(url)} ${options}`);
+  // FORCE is refused to an ordinary role while autovacuum is at work, which a plain drop cancels.
+  return drop('WITH (FORCE)').catch(() => drop(''));
+}
