@@ -25,6 +25,7 @@ export function KeyRow({ apiKey, isStranded, onOpen, onRevoke }) {
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      containerStyle={{ overflow: 'visible' }}
       onSwipeableOpenStartDrag={() => setAside(true)}
       onSwipeableWillOpen={() => setAside(true)}
       onSwipeableClose={() => setAside(false)}

@@ -4,15 +4,14 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { isActive } from '../../features/Keys/keyRules';
-import { useNow } from '../../services/Clock/serverClock';
 import { useFormat } from '../../utils/format';
+import { LastUsed } from './LastUsed';
 
 /** A key's card in the list. An active one leaves its top right corner free for a button. */
 export function KeySummary({ apiKey, isStranded, onPress }) {
   const { t } = useTranslation('keys');
   const format = useFormat();
-  const now = useNow();
-  const { name, prefix, permission, createdAt, lastUsedAt, revokedAt } = apiKey;
+  const { name, prefix, permission, createdAt, revokedAt } = apiKey;
   const active = isActive(apiKey);
   const tone = active ? 'text' : 'muted';
 
@@ -36,9 +35,7 @@ export function KeySummary({ apiKey, isStranded, onPress }) {
         <Text variant="caption" tone="muted">
           {t('list.created', { date: format.date(createdAt) })}
         </Text>
-        <Text variant="caption" tone="muted">
-          {lastUsedAt ? t('list.lastUsed', { when: format.relative(lastUsedAt, now) }) : t('list.neverUsed')}
-        </Text>
+        <LastUsed apiKey={apiKey} variant="caption" />
       </View>
     </Card>
   );

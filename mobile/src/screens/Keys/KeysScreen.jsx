@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -24,7 +25,14 @@ export function KeysScreen({ navigation }) {
   const attempts = useKeyAttempts();
   const isOnline = useIsOnline();
   const [keyToRevoke, setKeyToRevoke] = useState(null);
-  const openNewKey = () => navigation.navigate(ROUTES.NewKey);
+  const list = useRef(null);
+  useScrollToTop(list);
+
+  function openNewKey() {
+    // That is where the new key will be on return.
+    list.current.scrollToOffset({ offset: 0, animated: false });
+    navigation.navigate(ROUTES.NewKey);
+  }
   const newKeyButton = { icon: 'add', disabled: !isOnline, onPress: openNewKey };
 
   const notices = (
@@ -52,6 +60,7 @@ export function KeysScreen({ navigation }) {
       }
     >
       <FlatList
+        ref={list}
         data={keys.data?.items}
         renderItem={({ item }) => (
           <KeyRow

@@ -17,6 +17,8 @@ const FINAL_REFUSALS = ['key_name_taken', 'validation_error'];
  * @param {(secret: string) => void} parts.onSecret the only way out for a secret
  */
 export function createKeyMaker({ api, attempts, onKey, onSecret }) {
+  const drop = (attempt) => attempts.update({ open: null, dropped: [...attempts.read().dropped, attempt] });
+
   async function post({ form, idempotencyKey }) {
     const answer = await api.createKey(form, { idempotencyKey }).catch((error) => {
       if (error.name !== 'key_already_created') throw error;
@@ -30,8 +32,8 @@ export function createKeyMaker({ api, attempts, onKey, onSecret }) {
     const isRepeat = attempts.read().open !== null;
     attempts.update({ open: attempt });
     const { key, secret } = await post(attempt).catch((error) => {
-      const madeNothing = isRepeat ? FINAL_REFUSALS.includes(error.name) : !error.isTransient;
-      if (madeNothing) attempts.update({ open: null });
+      if (!isRepeat && !error.isTransient) attempts.update({ open: null });
+      else if (FINAL_REFUSALS.includes(error.name)) drop(attempt);
       throw error;
     });
 
@@ -62,9 +64,8 @@ export function createKeyMaker({ api, attempts, onKey, onSecret }) {
   /** Notes the open attempt's live key and gives it, or drops the attempt if it has none. */
   async function investigate(attempt) {
     const key = await findKeyOf(attempt);
-    attempts.update(
-      key ? { open: { ...attempt, key } } : { open: null, dropped: [...attempts.read().dropped, attempt] },
-    );
+    if (key) attempts.update({ open: { ...attempt, key } });
+    else drop(attempt);
     return key;
   }
 

@@ -48,6 +48,7 @@ export function useKeyCreation() {
     unsettled: isPending ? variables.openBefore : open,
     newKey: data?.key,
     gaveUp: Boolean(data?.gaveUp),
-    error,
+    /** A first silence is no error to show, since `unsettled` then says more. */
+    error: error?.status === null && !variables.openBefore ? null : error,
   };
 }
