@@ -1,43 +1,52 @@
+import { PLANS } from '@postlark/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '../../components/Card';
+import { Button } from '../../components/Button';
 import { LastUpdated } from '../../components/LastUpdated';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { Text } from '../../components/Text';
-import { useAccount } from '../../services/Account/accountQueries';
-import { useUsage } from '../../services/Usage/usageQueries';
-import { useFormat } from '../../utils/format';
+import { ROUTES } from '../../constants/routes';
+import { useOverview } from '../../services/Usage/useOverview';
+import { Delivery } from './Delivery';
+import { FreePlanCard } from './FreePlanCard';
+import { GettingStarted } from './GettingStarted';
+import { Notices } from './Notices';
+import { SummarySkeleton } from './Skeletons';
+import { SummaryCard } from './SummaryCard';
 
-export function OverviewScreen() {
+export function OverviewScreen({ navigation }) {
   const { t } = useTranslation('overview');
-  const format = useFormat();
-  const account = useAccount();
-  const usage = useUsage();
+  const { account, usage, stats, updatedAt, refresh } = useOverview();
+  const plan = PLANS[account.data?.plan];
+  // With no counts at all, the summary's explanation is enough.
+  const showsDelivery = updatedAt !== null || usage.isLoading;
+
+  const planButton = plan && (
+    <Button
+      compact
+      variant="onHeader"
+      label={plan.name}
+      aria-label={t('plan', { name: plan.name })}
+      onPress={() => navigation.navigate(ROUTES.Account)}
+    />
+  );
+
   return (
     <Screen
       overlap
-      header={<TabHeader eyebrow={account.data?.email} title={t('title')} />}
-      onRefresh={usage.refetch}
+      header={<TabHeader eyebrow={account.data?.email} title={t('title')} action={planButton} />}
+      onRefresh={refresh}
     >
-      <QueryView query={usage}>
-        {(counts) => (
-          <Card className="flex-row gap-4">
-            {['sentToday', 'sentMonth'].map((name) => (
-              <View key={name} className="flex-1">
-                <Text variant="small" tone="muted">
-                  {t(name)}
-                </Text>
-                <Text variant="display">{format.number(counts[name])}</Text>
-              </View>
-            ))}
-          </Card>
-        )}
+      <QueryView query={usage} skeleton={<SummarySkeleton />}>
+        {(summary) => <SummaryCard usage={summary} />}
       </QueryView>
-      <OfflineBanner />
-      <LastUpdated at={usage.dataUpdatedAt} onRefresh={usage.refetch} />
+      <OfflineBanner message={t('offline')} />
+      <Notices usage={usage.data} today={stats.today.data} month={stats.month.data} />
+      {usage.data?.hasSent === false && <GettingStarted account={account.data} />}
+      {plan === PLANS.free && <FreePlanCard account={account.data} updatedAt={account.dataUpdatedAt} />}
+      {showsDelivery && <Delivery queries={stats} />}
+      <LastUpdated at={updatedAt} onRefresh={refresh} />
     </Screen>
   );
 }

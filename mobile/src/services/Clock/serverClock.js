@@ -6,8 +6,10 @@ const TOLERANCE_MS = 3000;
 let offsetMs = 0;
 const listeners = new Set();
 
-/** The time in milliseconds by the server's clock, or by the device's until the server has answered. */
-export const serverNow = () => Date.now() + offsetMs;
+/** A moment that the device's clock gave, by the server's. They are the same until the server has answered. */
+export const toServerTime = (deviceMs) => deviceMs + offsetMs;
+
+export const serverNow = () => toServerTime(Date.now());
 
 export function syncClock(serverMs) {
   if (Math.abs(serverMs - serverNow()) < TOLERANCE_MS) return;

@@ -11,3 +11,13 @@ export function useUsage() {
     meta: { keepOffline: true },
   });
 }
+
+/** @param {'today' | 'month'} period */
+export function useStats(period) {
+  const { api } = useServices();
+  return useScreenQuery({
+    queryKey: ['stats', period],
+    queryFn: ({ signal }) => api.getStats(period, { signal }),
+    meta: { keepOffline: true },
+  });
+}

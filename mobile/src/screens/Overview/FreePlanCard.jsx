@@ -1,0 +1,37 @@
+import { TEST_ALLOWANCE } from '@postlark/contract';
+import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes';
+import { endOf, periodAt } from '../../features/Overview/periods';
+import { toServerTime } from '../../services/Clock/serverClock';
+import { FactList } from './FactList';
+import { useWording } from './useWording';
+
+/** `updatedAt` is when the account was fetched, which fixes the day of its `testTodayUsed`. */
+export function FreePlanCard({ account, updatedAt }) {
+  const { t, format, about, isOver } = useWording();
+  const navigation = useNavigation();
+  const { testTodayUsed: used, testTotalUsed, verifiedAddress } = account;
+  const { perDay, total } = TEST_ALLOWANCE;
+  const day = periodAt('day', toServerTime(updatedAt));
+  const mustWait = used >= perDay && testTotalUsed < total && !isOver(day);
+
+  const facts = [
+    {
+      icon: 'today-outline',
+      tone: mustWait ? 'warning' : 'muted',
+      title: t('free.daily', { used, perDay, when: about('when', day) }),
+      message: mustWait
+        ? t('free.moreAt', { time: format.time(endOf(day)) })
+        : t('free.limits', TEST_ALLOWANCE),
+    },
+    { icon: 'mail-outline', title: verifiedAddress, message: t('free.onlyAddress') },
+    {
+      icon: 'arrow-up-circle',
+      tone: 'good',
+      title: t('free.others'),
+      message: t('free.othersNeedPlan'),
+      onPress: () => navigation.navigate(ROUTES.Upgrade),
+    },
+  ];
+  return <FactList facts={facts} />;
+}
