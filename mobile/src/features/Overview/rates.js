@@ -10,19 +10,26 @@ export const RATED_STATUSES = Object.keys(RATE_DIGITS);
 
 /**
  * A status's share of the total, rounded for showing. It reads as 0%, 100% or its warning's limit only
- * when it is exactly that: nearby it gets one more digit, and nearer still a `sign` for its side.
+ * when it is exactly that: nearby it gets one more digit (4.04%), and nearer still a `sign` (>4.0%, <0.01%).
  * @returns {{ ratio: number, digits: number, sign: '' | '<' | '>' } | null} null for a total of 0
  */
 export function rateOf(counts, status) {
   if (counts.total === 0) return null;
   const exact = counts[status] / counts.total;
+  const stepsAt = (digits) => 100 * 10 ** digits;
+  const [usual, finer] = [RATE_DIGITS[status], RATE_DIGITS[status] + 1].map((digits) => ({
+    ratio: Math.round((counts[status] * stepsAt(digits)) / counts.total) / stepsAt(digits),
+    digits,
+    sign: '',
+  }));
   const landmarks = [0, 1, WARNING_RULES[status]?.limit];
-  const [usual, finer] = [RATE_DIGITS[status], RATE_DIGITS[status] + 1].map((digits) => {
-    const steps = 100 * 10 ** digits;
-    return { ratio: Math.round((counts[status] * steps) / counts.total) / steps, digits, sign: '' };
-  });
-  const isTruthful = ({ ratio }) => ratio === exact || !landmarks.includes(ratio);
-  return [usual, finer].find(isTruthful) ?? { ...usual, sign: exact > usual.ratio ? '>' : '<' };
+  const truthful = [usual, finer].find(({ ratio }) => ratio === exact || !landmarks.includes(ratio));
+  if (truthful) return truthful;
+
+  const step = 1 / stepsAt(finer.digits);
+  if (finer.ratio === 0) return { ...finer, ratio: step, sign: '<' };
+  if (finer.ratio === 1) return { ...finer, ratio: 1 - step, sign: '>' };
+  return { ...usual, sign: exact > usual.ratio ? '>' : '<' };
 }
 
 export function breaksRule(counts, status) {

@@ -1,5 +1,4 @@
 import { PLANS } from '@postlark/contract';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LastUpdated } from '../../components/LastUpdated';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -14,9 +13,10 @@ import { GettingStarted } from './GettingStarted';
 import { Notices } from './Notices';
 import { SummarySkeleton } from './Skeletons';
 import { SummaryCard } from './SummaryCard';
+import { useWording } from './useWording';
 
 export function OverviewScreen({ navigation }) {
-  const { t } = useTranslation('overview');
+  const { t, format } = useWording();
   const { account, usage, stats, updatedAt, refresh } = useOverview();
   const plan = PLANS[account.data?.plan];
   // With no counts at all, the summary's explanation is enough.
@@ -41,7 +41,7 @@ export function OverviewScreen({ navigation }) {
       <QueryView query={usage} skeleton={<SummarySkeleton />}>
         {(summary) => <SummaryCard usage={summary} />}
       </QueryView>
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner message={updatedAt && t('offline', { time: format.dayTime(updatedAt) })} />
       <Notices usage={usage.data} today={stats.today.data} month={stats.month.data} />
       {usage.data?.hasSent === false && <GettingStarted account={account.data} />}
       {plan === PLANS.free && <FreePlanCard account={account.data} updatedAt={account.dataUpdatedAt} />}

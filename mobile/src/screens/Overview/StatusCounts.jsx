@@ -14,7 +14,7 @@ const SHAPES = {
   tile: { card: 'py-3 pl-3 pr-2', figures: '' },
   line: {
     card: 'min-h-11 flex-row flex-wrap items-center gap-x-2 px-3 py-2.5',
-    figures: 'shrink grow flex-row-reverse flex-wrap items-center gap-x-3',
+    figures: 'shrink grow flex-row-reverse flex-wrap items-center justify-between gap-x-3',
   },
 };
 

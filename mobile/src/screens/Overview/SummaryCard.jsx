@@ -8,7 +8,8 @@ import { useOpenSends } from '../../services/Sends/useOpenSends';
 import { Quota } from './Quota';
 import { useWording } from './useWording';
 
-const ROW = { columns: 2, spacing: 91, labelWidth: 110, variants: ['display', 'title'] };
+const ROW = { columns: 2, spacing: 91, variants: ['display', 'title'] };
+const LABEL_WIDTHS = { plain: 110, dated: 135 };
 const SIGNS = { [-1]: '−', 0: '±', 1: '+' };
 
 function SentCount({ count, comparison, period, layout }) {
@@ -39,34 +40,27 @@ function SentCount({ count, comparison, period, layout }) {
 
 export function SummaryCard({ usage }) {
   const { t, format, isOver } = useWording();
-  const layout = fitFigures(useWindowDimensions(), { ...ROW, largest: usage.sentMonth });
-  const day = periodAt('day', usage.fetchedAt);
-  const month = periodAt('month', usage.fetchedAt);
-  const dayStart = isOver(day) ? format.dayTime(day.start) : format.time(day.start);
+  const { sentToday, sentMonth, comparisons, fetchedAt } = usage;
+  const day = periodAt('day', fetchedAt);
+  const month = periodAt('month', fetchedAt);
+  const labelWidth = isOver(day) ? LABEL_WIDTHS.dated : LABEL_WIDTHS.plain;
+  const layout = fitFigures(useWindowDimensions(), { ...ROW, labelWidth, largest: sentMonth });
+
+  const dayNote = (
+    <Text variant="caption" tone="muted" className={layout.stacked ? 'mb-3' : 'mt-2'}>
+      {t('dayStart', { time: isOver(day) ? format.dayTime(day.start) : format.time(day.start) })}
+    </Text>
+  );
 
   return (
-    <Card className="gap-3">
-      <View className="gap-2">
-        <View className={`gap-3 ${layout.stacked ? '' : 'flex-row'}`}>
-          <SentCount
-            count={usage.sentToday}
-            comparison={usage.comparisons.today}
-            period={day}
-            layout={layout}
-          />
-          {!layout.stacked && <View className="w-px bg-line" />}
-          <SentCount
-            count={usage.sentMonth}
-            comparison={usage.comparisons.month}
-            period={month}
-            layout={layout}
-          />
-        </View>
-        <Text variant="caption" tone="muted">
-          {t('dayStart', { time: dayStart })}
-        </Text>
+    <Card>
+      <View className={layout.stacked ? '' : 'flex-row gap-3'}>
+        <SentCount count={sentToday} comparison={comparisons.today} period={day} layout={layout} />
+        {layout.stacked ? dayNote : <View className="w-px bg-line" />}
+        <SentCount count={sentMonth} comparison={comparisons.month} period={month} layout={layout} />
       </View>
-      <View className="h-px bg-line" />
+      {!layout.stacked && dayNote}
+      <View className="my-3 h-px bg-line" />
       <Quota usage={usage} month={month} />
     </Card>
   );

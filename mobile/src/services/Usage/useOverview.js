@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 import { useAccount } from '../Account/accountQueries';
 import { useStats, useUsage } from './usageQueries';
 
-const PAST_MIDNIGHT_MS = 1000;
+// Enough for the app's reading of the server's clock to be in the new day too.
+const PAST_MIDNIGHT_MS = 4000;
 
 /** The wait is measured from the server's own time in its answer, so a fast device clock can't ask too early. */
 function useRefreshAtDayEnd({ data, dataUpdatedAt }) {
