@@ -38,12 +38,13 @@ const looksOf = (rows) => rows.map(({ id, status, cause }) => [id, status, cause
  * @returns {{ kind: 'new' | 'newAtLeast', count: number } | { kind: 'updated' } | null}
  */
 export function findNews(held, latest, opened, filter) {
-  const [before, after] = [held, latest].map((page) => mergeRows([page], opened, filter));
   const heldIds = new Set(held.items.map(({ id }) => id));
   // When rows leave the filter, old ones move up from the second page.
   const movedUp = (send) => held.nextCursor !== null && isListedAbove(held.items.at(-1), send);
   const isNew = (send) => !heldIds.has(send.id) && !movedUp(send);
 
+  const before = mergeRows([held], opened, filter);
+  const after = mergeRows([latest], opened, filter).filter((send) => !movedUp(send));
   const count = after.filter(isNew).length;
   if (count === 0) return looksOf(before) === looksOf(after) ? null : { kind: 'updated' };
   const mayGoOn = latest.nextCursor !== null && isNew(latest.items.at(-1));

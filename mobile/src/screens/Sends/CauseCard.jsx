@@ -18,23 +18,23 @@ function CauseRow({ label, count, share, tone, selected, onPress }) {
       role="checkbox"
       aria-checked={selected}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-2 rounded-xl px-2 py-1 active:opacity-60 ${selected ? TINTS[tone] : 'bg-card'}`}
+      className={`min-h-11 justify-center gap-1 rounded-xl px-2 pb-2 pt-1 active:opacity-60 ${selected ? TINTS[tone] : 'bg-card'}`}
     >
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-end gap-3">
-          <Text variant="small" font={selected ? 'bold' : 'regular'} className="flex-1">
-            {label}
-          </Text>
-          <Text variant="small" font="bold">
-            {count}
-          </Text>
-        </View>
+      <View className="flex-row items-center gap-2">
+        <Text variant="small" font={selected ? 'bold' : 'regular'} className="flex-1">
+          {label}
+        </Text>
+        <Text variant="small" font="bold">
+          {count}
+        </Text>
+        <Icon name={selected ? 'close' : 'chevron-forward'} size={16} tone={selected ? tone : 'muted'} />
+      </View>
+      <View className={`rounded-full ${TINTS[tone]}`}>
         <View
           className="h-1 min-w-1 rounded-full"
           style={{ width: `${share * 100}%`, backgroundColor: colors[tone] }}
         />
       </View>
-      <Icon name={selected ? 'close' : 'chevron-forward'} size={16} tone={selected ? tone : 'muted'} />
     </Pressable>
   );
 }
@@ -53,10 +53,22 @@ export function CauseCard({ status, causes, chosen, onChoose }) {
       : causes;
 
   return (
-    <Card padded={false} className={`px-2 pt-3 ${folds ? '' : 'pb-2'}`}>
-      <Text variant="small" font="extrabold" role="heading" className="px-2 pb-1">
-        {t(`causes.${status}`)}
-      </Text>
+    <Card padded={false} className="px-2 pb-2">
+      <View className="min-h-11 flex-row items-center">
+        <Text variant="small" font="extrabold" role="heading" className="flex-1 pl-2">
+          {t(`causes.${status}`)}
+        </Text>
+        {folds && (
+          <Button
+            compact
+            variant="plain"
+            label={isUnfolded ? t('causes.fewer') : t('causes.all', { total: causes.length })}
+            aria-expanded={isUnfolded}
+            onPress={() => setUnfolded(!isUnfolded)}
+            className="-mr-2"
+          />
+        )}
+      </View>
       {shown.map(({ cause, count }) => (
         <CauseRow
           key={cause}
@@ -68,15 +80,6 @@ export function CauseCard({ status, causes, chosen, onChoose }) {
           onPress={() => onChoose(cause === chosen ? null : cause)}
         />
       ))}
-      {folds && (
-        <Button
-          compact
-          variant="plain"
-          label={isUnfolded ? t('causes.fewer') : t('causes.all', { total: causes.length })}
-          aria-expanded={isUnfolded}
-          onPress={() => setUnfolded(!isUnfolded)}
-        />
-      )}
     </Card>
   );
 }

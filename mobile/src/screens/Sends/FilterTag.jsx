@@ -4,23 +4,20 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 
-const BODY = 'min-h-11 shrink flex-row items-center gap-1.5 py-1 pl-3.5';
+const BODY = 'min-h-11 shrink flex-row items-center gap-1.5 py-1 pl-4';
 
 /** One part of the filter. With `onRemove` it is in force, and with `onChange` it opens its choices. */
-export function FilterTag({ icon, label, changeLabel, onChange, onRemove }) {
+export function FilterTag({ label, changeLabel, onChange, onRemove }) {
   const { t } = useTranslation('sends');
   const tone = onRemove ? 'good' : 'text';
   const content = (
-    <>
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant="small" font="bold" tone={tone} className="shrink">
-        {label}
-      </Text>
-    </>
+    <Text variant="small" font="bold" tone={tone} className="shrink">
+      {label}
+    </Text>
   );
   return (
     <View
-      className={`max-w-full flex-row items-center rounded-sheet ${onRemove ? 'bg-good-tint' : 'bg-neutral-tint'}`}
+      className={`shrink flex-row items-center rounded-sheet ${onRemove ? 'bg-good-tint' : 'bg-neutral-tint'}`}
     >
       {onChange ? (
         <Pressable

@@ -23,17 +23,15 @@ export function ListSummary({ filter: { status, cause, period, search }, counts,
 
   return (
     <View className="gap-2 px-4 py-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+      <View className="flex-row items-center gap-1">
         <PeriodPicker period={period} />
-        <LastUpdated at={newest.dataUpdatedAt} onRefresh={onRefresh} />
+        <View className="min-w-[104px] flex-1 flex-row justify-end">
+          <LastUpdated at={newest.dataUpdatedAt} onRefresh={onRefresh} />
+        </View>
       </View>
       {cause && !causes.some((listed) => listed.cause === cause) && (
         <View className="flex-row">
-          <FilterTag
-            icon="funnel-outline"
-            label={t(`common:cause.${cause}`)}
-            onRemove={() => chooseCause(null)}
-          />
+          <FilterTag label={t(`common:cause.${cause}`)} onRemove={() => chooseCause(null)} />
         </View>
       )}
       <OfflineBanner message={t('offline')} />

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { SkeletonCards } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { filterReplaced } from '../../features/Sends/sendFilterSlice';
 import { isSlowSearch, useSendCounts } from '../../services/Sends/sendQueries';
 import { usePeriodLabel } from './usePeriodLabel';
@@ -35,24 +36,29 @@ function NothingMatches({ filter: { status, cause, period, search } }) {
     .filter(Boolean)
     .join(' · ');
   const canWiden = Boolean(search && scope);
-  const searchTitle = canWiden ? 'empty.searchInScope' : 'empty.search';
 
   return (
     <EmptyState
       icon={search ? 'search-outline' : 'funnel-outline'}
       tone="neutral"
-      title={t(search ? searchTitle : 'empty.scope', { scope, search: shorten(search) })}
-      message={t('empty.message')}
-      action={
-        canWiden && { label: t('empty.searchAll'), onPress: () => dispatch(filterReplaced({ search })) }
-      }
+      title={search ? t('empty.search', { search: shorten(search) }) : t('empty.title')}
     >
+      {scope !== '' && (
+        <Text variant="small" font="bold" className="text-center">
+          {t('empty.scope', { scope })}
+        </Text>
+      )}
+      <Text variant="small" tone="muted" className="mb-2 text-center">
+        {t('empty.message')}
+      </Text>
+      {canWiden && (
+        <Button compact label={t('empty.searchAll')} onPress={() => dispatch(filterReplaced({ search }))} />
+      )}
       <Button
         compact
         variant={canWiden ? 'plain' : 'primary'}
         label={t('empty.clear')}
         onPress={() => dispatch(filterReplaced())}
-        className={canWiden ? '' : 'mt-3'}
       />
     </EmptyState>
   );

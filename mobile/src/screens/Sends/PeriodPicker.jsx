@@ -24,7 +24,6 @@ export const PeriodPicker = memo(function PeriodPicker({ period }) {
   return (
     <>
       <FilterTag
-        icon="calendar-clear-outline"
         label={labelOf(period)}
         changeLabel={t('period.change')}
         onChange={() => setChoices(periodChoices(period, serverNow()))}

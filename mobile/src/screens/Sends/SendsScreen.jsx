@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PullToRefresh } from '../../components/PullToRefresh';
@@ -20,11 +21,16 @@ import { useReadingPosition } from './useReadingPosition';
 // The title and search scroll away, and the chips, which come next, stay.
 const STICKY_CHIPS = [1];
 
+// So that a chip answers at once, a new filter first draws one screen of cells, reusing those that are there.
+const FIRST_CELLS = 9;
+const keyOf = ({ id }, index) => (index < FIRST_CELLS ? String(index) : id);
+
 export function SendsScreen() {
   const filter = useSelector(selectSendFilter);
   const { isReading, goToTop, listProps } = useReadingPosition(filter);
   const list = useSendList(filter, { hold: isReading });
   const openDetail = useOpenSendDetail();
+  const isSettled = useDeferredValue(filter) === filter;
   const isFocused = useIsFocused();
   const format = useFormat();
   const now = useNow();
@@ -43,13 +49,16 @@ export function SendsScreen() {
   const summary = (
     <ListSummary filter={filter} counts={list.counts} newest={list.newest} onRefresh={restart} />
   );
+  const cells = [{ element: chips }, { element: summary }, ...list.rows];
 
   return (
     <Screen overlap scroll={false}>
       <FlatList
         {...listProps}
         testID="send-list"
-        data={[{ id: 'chips', element: chips }, { id: 'summary', element: summary }, ...list.rows]}
+        data={isSettled ? cells : cells.slice(0, FIRST_CELLS)}
+        keyExtractor={keyOf}
+        initialNumToRender={FIRST_CELLS}
         renderItem={({ item }) =>
           item.element ?? (
             <SendRow send={item} age={format.relative(item.createdAt, now)} onOpen={openDetail} />
@@ -72,7 +81,7 @@ export function SendsScreen() {
         }
         stickyHeaderIndices={STICKY_CHIPS}
         refreshControl={<PullToRefresh onRefresh={restart} style={{ zIndex: 1 }} />}
-        onEndReached={isFocused && !list.pageError ? list.loadMore : undefined}
+        onEndReached={isFocused && isSettled && !list.pageError ? list.loadMore : undefined}
         onEndReachedThreshold={1.5}
         windowSize={7}
         scrollEventThrottle={50}
