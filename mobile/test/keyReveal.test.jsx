@@ -15,15 +15,18 @@ jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener
   return { remove: () => backListeners.delete(listener) };
 });
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
-async function revealKey() {
-  const services = renderApp();
+async function createKey(overrides) {
+  const services = renderApp(overrides);
   await press('tab', 'Keys');
   await press('button', 'New key');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'ci-deploy');
   await press('button', 'Create key');
-  await screen.findByText(secret);
+  await screen.findByText('Your new key');
   return services;
 }
 
@@ -35,15 +38,25 @@ async function expectBackButtonToAsk() {
 }
 
 test('Android’s Back asks before it drops the secret', async () => {
-  await revealKey();
+  await createKey();
   await expectBackButtonToAsk();
 });
 
 test('Android’s Back still asks once a 401 has left no screen to go back to', async () => {
-  const { api } = await revealKey();
+  const { api } = await createKey();
   const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
   api.failWith(401);
   await act(() => client.query({ queryKey: ['late'], queryFn: api.getAccount }).catch(() => {}));
   await screen.findByText(/^Your session has ended, but/);
   await expectBackButtonToAsk();
+});
+
+test('a screen guard that fails hides the secret until the user asks for it', async () => {
+  await createKey({
+    screenGuard: { raise: () => Promise.reject(new Error('No window')), lower: async () => {} },
+  });
+  await screen.findByText(/^Screenshots could not be blocked/);
+  expect(screen.queryByText(secret)).toBeNull();
+  await press('button', 'Show it anyway');
+  expect(screen.getByText(secret)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@postlark/contract';
 import { focusManager } from '@tanstack/react-query';
 import { createTokensToEnd } from '../src/services/Auth/tokensToEnd';
+import { pauseBackgroundCalls } from '../src/services/Query/connectivity';
 import { fakeServices } from './support/fakeServices';
 
 jest.useFakeTimers();
@@ -41,5 +42,13 @@ test('nothing is asked from the background', async () => {
   api.recover();
   expect(await keptAfterAMinute()).toHaveLength(2);
   focusManager.setFocused(true);
+  expect(await keptAfterAMinute()).toEqual([]);
+});
+
+test('nothing is asked while background calls are paused', async () => {
+  const resume = pauseBackgroundCalls();
+  api.recover();
+  expect(await keptAfterAMinute()).toHaveLength(2);
+  resume();
   expect(await keptAfterAMinute()).toEqual([]);
 });

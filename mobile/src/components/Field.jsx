@@ -53,7 +53,7 @@ export function Field({ control, name, label, hint, counter, accessory, ...input
           accessibilityHint={note}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
-          className={`${INPUT} ${accessory ? 'pr-14' : 'pr-5'} ${error ? 'border-danger focus:border-danger' : 'border-outline focus:border-good'}`}
+          className={`${INPUT} ${accessory ? 'pr-14' : 'pr-5'} ${error ? 'border-danger focus:border-danger web:outline-danger' : 'border-outline focus:border-good web:outline-good'}`}
           {...inputProps}
         />
         {accessory && <View className="absolute right-2">{accessory}</View>}

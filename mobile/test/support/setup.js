@@ -10,3 +10,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Jest takes its compiled build, in which Babel cannot find the worklets. Swipes are tested in the browser.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Fact } from '../../components/Fact';
 import { LastUpdated } from '../../components/LastUpdated';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -17,17 +17,6 @@ import { useIsOnline } from '../../services/Query/connectivity';
 import { useFormat } from '../../utils/format';
 import { KeyPlate } from './KeyPlate';
 import { RevokeDialog } from './RevokeDialog';
-
-function Fact({ label, value }) {
-  return (
-    <View accessible className="gap-0.5">
-      <Text variant="small" tone="muted">
-        {label}
-      </Text>
-      <Text>{value}</Text>
-    </View>
-  );
-}
 
 function KeyFacts({ apiKey }) {
   const { t } = useTranslation('keys');

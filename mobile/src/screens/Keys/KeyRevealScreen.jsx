@@ -11,7 +11,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { selectSessionStatus } from '../../features/Auth/sessionSlice';
 import { ACCOUNT_QUERY_KEY } from '../../services/Account/accountQueries';
 import { dropSecret } from '../../services/Keys/heldSecret';
-import { pauseProbe } from '../../services/Query/connectivity';
+import { pauseBackgroundCalls } from '../../services/Query/connectivity';
 import { RevealExit } from './RevealExit';
 import { SecretCard } from './SecretCard';
 import { StoredCheckbox } from './StoredCheckbox';
@@ -26,7 +26,7 @@ export function KeyRevealScreen({ route }) {
   const [isStored, setStored] = useState(false);
   // After a failed copy, the user may have copied the key by hand.
   const [keyCopy, setKeyCopy] = useState('untried');
-  useEffect(() => pauseProbe(), []);
+  useEffect(() => pauseBackgroundCalls(), []);
 
   return (
     <Screen

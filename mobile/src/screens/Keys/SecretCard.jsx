@@ -1,4 +1,5 @@
 import { KEY_SECRET_START } from '@postlark/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -10,13 +11,14 @@ import { KeyPlate } from './KeyPlate';
 /** The only component that sees the secret. `onCopy` hears whether the clipboard took it. */
 export function SecretCard({ name, permission, isOnClipboard, onCopy }) {
   const { t } = useTranslation('keys');
-  const secret = useHeldSecret() ?? '';
+  const secret = useHeldSecret();
+  const [mask] = useState(KEY_SECRET_START.padEnd(secret?.length, '•'));
   const { isCovered, guardFailed, showAnyway } = useSecretCover();
 
   return (
     <KeyPlate name={name} permission={permission}>
       <Text selectable={!isCovered} variant="heading" font="mono" tone="brand" className="py-1">
-        {isCovered ? KEY_SECRET_START.padEnd(secret.length, '•') : secret}
+        {isCovered || !secret ? mask : secret}
       </Text>
       <Button
         icon={isOnClipboard ? 'checkmark' : 'copy-outline'}

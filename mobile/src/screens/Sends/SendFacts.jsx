@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -10,21 +11,6 @@ import { useFormat } from '../../utils/format';
 
 // To the second and with the zone, for comparing with a server's log.
 const EXACT = { second: '2-digit', timeZoneName: 'short' };
-
-function Fact({ label, value, className = '', children }) {
-  return (
-    <View className={`gap-0.5 ${className}`}>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-      {children ?? (
-        <Text selectable className="text-left">
-          {value}
-        </Text>
-      )}
-    </View>
-  );
-}
 
 function SendingKey({ apiKey, isLoading }) {
   const { t } = useTranslation('sends');

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@postlark/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { mayCallUnasked } from '../Query/connectivity';
 
 // A list that cannot be stored is still worked off until the app closes.
 const ignoreStorageFault = () => {};
@@ -22,7 +23,7 @@ export function createTokensToEnd({ api, tokenStore }) {
   }
 
   function retry() {
-    if (onlineManager.isOnline() && focusManager.isFocused()) tokens.forEach(end);
+    if (mayCallUnasked()) tokens.forEach(end);
   }
 
   return {

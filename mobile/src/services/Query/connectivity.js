@@ -15,7 +15,7 @@ const PROBE = {
 
 // The server is probed only from a failed call until it answers again, so an idle app asks for nothing.
 let inDoubt = false;
-let probePaused = false;
+let backgroundPaused = false;
 
 /** Unknown, which netinfo gives as null, is not offline. */
 function reportConnection({ isConnected, isInternetReachable }) {
@@ -58,7 +58,7 @@ export function watchConnectivity(baseUrl) {
 }
 
 export function doubtConnection() {
-  if (probePaused || !onlineManager.isOnline()) return;
+  if (backgroundPaused || !onlineManager.isOnline()) return;
   inDoubt = true;
   NetInfo.refresh();
 }
@@ -70,17 +70,19 @@ export function confirmConnection() {
 
 /**
  * For a screen during which the app must ask for nothing.
- * @returns {() => void} allows probes again
+ * @returns {() => void} allows them again
  */
-export function pauseProbe() {
-  probePaused = true;
+export function pauseBackgroundCalls() {
+  backgroundPaused = true;
   inDoubt = false;
   // With no doubt left, this cancels a probe that is due and starts none.
   NetInfo.refresh();
   return () => {
-    probePaused = false;
+    backgroundPaused = false;
   };
 }
+
+export const mayCallUnasked = () => !backgroundPaused && onlineManager.isOnline() && focusManager.isFocused();
 
 const subscribe = (listener) => onlineManager.subscribe(listener);
 
