@@ -9,7 +9,7 @@ const SMTP_CONNECTIONS = 20;
 // Long enough for a job whose worker lost it to expire, and for several retries.
 const PATIENCE_MS = 120_000;
 
-const strikes = (relay, times) => eventually(() => assert.ok(relay.hits >= times), 60_000);
+const strikes = (relay, times) => eventually(() => assert.ok(relay.hits >= times), PATIENCE_MS);
 
 function assertQuietLogs(servers) {
   for (const { output } of servers) assert.ok(output.split('\n').length < 25, output.slice(0, 5000));
@@ -66,7 +66,7 @@ describe('two processes on one database, under steady sending', { concurrency: t
 
     relayLink.cut();
     const acceptedBefore = accepted.length;
-    await eventually(() => assert.ok(accepted.length > acceptedBefore + 60));
+    await eventually(() => assert.ok(accepted.length > acceptedBefore + 60), PATIENCE_MS);
     await run.noteMailInFlight();
 
     relay.hang('greeting');

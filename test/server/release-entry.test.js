@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import nodemailer from 'nodemailer';
 import { dropDatabase, withDatabase } from '../../dev/server/local-database.js';
 import { apiCaller, ok } from '../support/api-caller.js';
 import { eventually } from '../support/eventually.js';
@@ -32,7 +33,7 @@ test('it names the setting whose database or port cannot be used', async () => {
   }
 });
 
-test('two processes that start at once on an empty database both come up, and say where', async (t) => {
+test('two processes that start at once on an empty database both come up, where their logs say', async (t) => {
   const environment = { ...world.environment, DATABASE_URL: await createTestDatabase() };
   const starts = [startReleaseProcess(environment), startReleaseProcess(environment)];
   t.after(async () => {
@@ -40,9 +41,9 @@ test('two processes that start at once on an empty database both come up, and sa
     await dropDatabase(environment.DATABASE_URL);
   });
   for (const server of await Promise.all(starts)) {
+    await ok(apiCaller(server.url).get('/health'));
+    await nodemailer.createTransport({ host: '127.0.0.1', port: server.returnsPort }).verify();
     assert.equal(await server.stop(), 0);
-    assert.ok(server.output.includes(`listening at ${server.url}`), server.output);
-    assert.ok(server.output.includes(`smtp://127.0.0.1:${server.returnsPort}`), server.output);
   }
 });
 

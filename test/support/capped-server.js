@@ -13,7 +13,10 @@ export async function startCappedWorld(settings) {
   const server = await startReleaseProcess(
     { ...world.environment, ...settings },
     { nodeArgs: ['--max-old-space-size=256'] },
-  );
+  ).catch(async (error) => {
+    await world.close();
+    throw error;
+  });
   after(async () => {
     const code = await server.stop();
     await world.close();

@@ -1,9 +1,7 @@
-import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { eventually } from './eventually.js';
-import { freePort } from './free-port.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const START_TIMEOUT_MS = 90_000;
@@ -14,7 +12,7 @@ const START_TIMEOUT_MS = 90_000;
  * @param {string[]} command
  * @param {Record<string, string | undefined>} environment joins this process's own
  */
-export function launch([program, ...args], environment) {
+function launch([program, ...args], environment) {
   const child = spawn(program, args, { cwd: ROOT, env: { ...process.env, ...environment } });
   const launched = {
     child,
@@ -36,7 +34,7 @@ export async function runReleaseEntry([entry, ...args], environment, input = '')
 
 /**
  * Starts the built release entry (`npm run build` makes it) on ports of its own, and waits until it
- * is healthy. `stop()` sends SIGTERM and `kill()` SIGKILL; both give what `exited` does.
+ * listens. `stop()` sends SIGTERM and `kill()` SIGKILL; both give what `exited` does.
  * @param {Record<string, string>} environment the settings, such as a world's `environment`
  * @param {{ nodeArgs?: string[], command?: string[] }} [options]
  * @returns {Promise<{ url: string, returnsPort: number, pid: number, output: string,
@@ -46,23 +44,23 @@ export async function startReleaseProcess(
   environment,
   { nodeArgs = [], command = [process.execPath, ...nodeArgs, 'server/dist/main.js'] } = {},
 ) {
-  const [port, returnsPort] = await Promise.all([freePort(), freePort()]);
-  const url = `http://127.0.0.1:${port}`;
-  const server = launch(command, { ...environment, PORT: String(port), RETURNS_PORT: String(returnsPort) });
+  const server = launch(command, { ...environment, PORT: '0', RETURNS_PORT: '0', LOG_LEVEL: 'info' });
   const { child } = server;
   const endWith = (signal) => () => {
     child.kill(signal);
     return server.exited;
   };
-  Object.assign(server, { url, returnsPort, pid: child.pid });
-  Object.assign(server, { stop: endWith('SIGTERM'), kill: endWith('SIGKILL') });
+  Object.assign(server, { pid: child.pid, stop: endWith('SIGTERM'), kill: endWith('SIGKILL') });
 
-  const isHealthy = await eventually(async () => {
-    if (child.exitCode !== null) return false;
-    assert.ok((await fetch(`${url}/health`)).ok);
-    return true;
-  }, START_TIMEOUT_MS).catch(() => false);
-  if (isHealthy) return server;
+  const loggedAddresses = () => ({
+    url: /listening at (http:[^"]+)"/.exec(server.output)[1],
+    returnsPort: Number(/returned mail at smtp:[^"]+:(\d+)"/.exec(server.output)[1]),
+  });
+  const addresses = await eventually(
+    () => child.exitCode === null && loggedAddresses(),
+    START_TIMEOUT_MS,
+  ).catch(() => false);
+  if (addresses) return Object.assign(server, addresses);
   await server.kill();
   throw new Error(`The release entry did not start:\n${server.output}`);
 }

@@ -13,9 +13,13 @@ import { startWorld } from './world.js';
 
 const SENDERS = 4;
 const SENDING_PAUSE_MS = 100;
+const LEAVE_ROOM_FOR_50 = `
+  UPDATE accounts
+  SET monthly_quota = 50 + (SELECT count(*) FROM sends WHERE created_at >= date_trunc('month', now(), 'UTC'))
+  RETURNING 50 + (SELECT count(*)::int FROM sends) AS total`;
 
 /** A faulty link to a database, with the `url` that leads through it. */
-export async function startDatabaseLink(databaseUrl) {
+async function startDatabaseLink(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl);
   const link = await startFaultyLink(
     host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
@@ -91,13 +95,9 @@ export async function startTwoProcesses(t) {
 
   /** Sends on to the end of the quota, checks what must hold after any fault, and gives what came twice. */
   async function assertNothingLost(withinMs) {
-    const [{ quota }] = await query(
-      'UPDATE accounts SET monthly_quota = (SELECT count(*) + 50 FROM sends) RETURNING monthly_quota AS quota',
-    );
-    const hasAllArrived = () => assert.equal(new Set(arrivedIds()).size, quota, 'the quota’s worth arrived');
+    const [{ total }] = await query(LEAVE_ROOM_FOR_50);
     await eventually(async () => {
-      hasAllArrived();
-      await setTimeout(SENDING_PAUSE_MS * 5);
+      assert.equal(new Set(arrivedIds()).size, total, 'all that the quota allows has arrived');
       assert.deepEqual(await idsOf('queued'), []);
     }, withinMs);
     await Promise.all(senders);
@@ -105,7 +105,7 @@ export async function startTwoProcesses(t) {
     const accepted = traffic.accepted.toSorted();
     assert.deepEqual([...new Set(arrivedIds())].sort(), accepted);
     assert.deepEqual((await idsOf('delivered')).sort(), accepted);
-    assert.equal(accepted.length, quota);
+    assert.equal(accepted.length, total);
     assert.deepEqual(await query('SELECT id FROM messages'), []);
     await assertRollupsEqualRecount(query);
 
