@@ -120,3 +120,31 @@ test('a failed page keeps the rows above it and can be tried again', async ({ pa
   await sends.button('Retry').click();
   await expect(sends.row('old-51@example.org')).toBeVisible();
 });
+
+test('a count on the Overview replaces the filter, and opens fresh rows from the top', async ({
+  app,
+  page,
+  sends,
+}) => {
+  await sends.addSends('old', 60);
+  await sends.open();
+  await sends.choosePeriod('Today (UTC)');
+  await expect(sends.rows.first()).toBeVisible();
+  await sends.search.fill('old');
+  await expect(sends.chip('All')).toHaveText('All');
+  await sends.scrollTo(sends.row('old-55@example.org'));
+  await sends.addSends('new', 1, { minutesAgo: 0 });
+
+  await app.openTab('Overview');
+  const held = [];
+  await page.route(/\/sends\?/, (route) => held.push(route));
+  await page.getByRole('button', { name: 'Sent today 61' }).click();
+  await expect(sends.chip('All 61')).toBeChecked();
+  await expect(sends.search).toHaveValue('');
+  await expect(sends.rows).toHaveCount(0);
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await expect(sends.row('new-0@example.org')).toBeInViewport();
+  expect(await sends.scrollTop()).toBe(0);
+});

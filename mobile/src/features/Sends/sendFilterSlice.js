@@ -15,8 +15,7 @@ export const NO_FILTER = { status: 'all', cause: null, period: null, search: '' 
 
 export const sendFilterSlice = createSlice({
   name: 'sendFilter',
-  // `replacements` tells the search field to drop its text, also what was typed and not yet searched for.
-  initialState: { filter: NO_FILTER, replacements: 0 },
+  initialState: { filter: NO_FILTER, replacedAt: 0 },
   reducers: {
     statusChosen({ filter }, { payload: status }) {
       filter.status = status;
@@ -31,17 +30,18 @@ export const sendFilterSlice = createSlice({
     searched({ filter }, { payload: text }) {
       filter.search = text.trim();
     },
-    filterReplaced: ({ replacements }, { payload }) => ({
-      filter: { ...NO_FILTER, ...payload },
-      replacements: replacements + 1,
-    }),
+    filterReplaced: {
+      prepare: (parts) => ({ payload: { filter: { ...NO_FILTER, ...parts }, replacedAt: Date.now() } }),
+      reducer: (_state, { payload }) => payload,
+    },
   },
   selectors: {
     /** @returns {SendFilter} */
     selectSendFilter: ({ filter }) => filter,
-    selectReplacements: ({ replacements }) => replacements,
+    /** When the whole filter was last replaced, by the device's clock. The screen then starts afresh. */
+    selectReplacedAt: ({ replacedAt }) => replacedAt,
   },
 });
 
 export const { statusChosen, causeChosen, periodChosen, searched, filterReplaced } = sendFilterSlice.actions;
-export const { selectSendFilter, selectReplacements } = sendFilterSlice.selectors;
+export const { selectSendFilter, selectReplacedAt } = sendFilterSlice.selectors;

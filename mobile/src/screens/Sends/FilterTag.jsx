@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 
-const BODY = 'min-h-11 shrink flex-row items-center gap-1.5 py-1 pl-4';
+const BODY = 'min-h-11 shrink flex-row items-center gap-1.5 py-1 pl-3.5';
 
 /** One part of the filter. With `onRemove` it is in force, and with `onChange` it opens its choices. */
 export function FilterTag({ label, changeLabel, onChange, onRemove }) {

@@ -23,7 +23,7 @@ export function ListSummary({ filter: { status, cause, period, search }, counts,
 
   return (
     <View className="gap-2 px-4 py-2">
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center">
         <PeriodPicker period={period} />
         <View className="min-w-[104px] flex-1 flex-row justify-end">
           <LastUpdated at={newest.dataUpdatedAt} onRefresh={onRefresh} />

@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
-import { searched, selectReplacements, selectSendFilter } from '../../features/Sends/sendFilterSlice';
+import { searched, selectReplacedAt, selectSendFilter } from '../../features/Sends/sendFilterSlice';
 import { useColors } from '../../utils/useColors';
 
 const TYPING_PAUSE_MS = 300;
@@ -63,13 +63,13 @@ function SearchField() {
 
 export const SearchHeader = memo(function SearchHeader() {
   const { t } = useTranslation('sends');
-  const replacements = useSelector(selectReplacements);
+  const replacedAt = useSelector(selectReplacedAt);
   return (
     <View className="bg-header">
       {/* What a pull to refresh uncovers. */}
       <View className="absolute bottom-full left-0 right-0 h-[600px] bg-header" />
       <TabHeader title={t('title')}>
-        <SearchField key={replacements} />
+        <SearchField key={replacedAt} />
       </TabHeader>
     </View>
   );

@@ -22,7 +22,7 @@ import { useReadingPosition } from './useReadingPosition';
 const STICKY_CHIPS = [1];
 
 // So that a chip answers at once, a new filter first draws one screen of cells, reusing those that are there.
-const FIRST_CELLS = 9;
+const FIRST_CELLS = 8;
 const keyOf = ({ id }, index) => (index < FIRST_CELLS ? String(index) : id);
 
 export function SendsScreen() {
@@ -80,7 +80,7 @@ export function SendsScreen() {
           </View>
         }
         stickyHeaderIndices={STICKY_CHIPS}
-        refreshControl={<PullToRefresh onRefresh={restart} style={{ zIndex: 1 }} />}
+        refreshControl={<PullToRefresh onRefresh={list.refresh} style={{ zIndex: 1 }} />}
         onEndReached={isFocused && isSettled && !list.pageError ? list.loadMore : undefined}
         onEndReachedThreshold={1.5}
         windowSize={7}

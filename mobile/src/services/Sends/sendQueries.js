@@ -24,7 +24,7 @@ export function useNewestSends(filter) {
   return useScreenQuery({
     queryKey: ['sends', params],
     queryFn: ({ signal }) => api.listSends(params, { signal }),
-    refetchInterval: REFRESH_MS,
+    refetchInterval: ({ state }) => !isSlowSearch(state.error) && REFRESH_MS,
     ...(filter.search
       ? { gcTime: SEARCH_KEPT_MS, meta: { showsError: isSlowSearch } }
       : { meta: { keepOffline: true } }),

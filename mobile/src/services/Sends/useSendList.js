@@ -1,8 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectReplacedAt } from '../../features/Sends/sendFilterSlice';
 import { findNews, mergeRows } from '../../features/Sends/sendRows';
 import { useOpenedSends } from './openedSends';
 import { REFRESH_MS, useNewestSends, useOlderSends, useSendCounts } from './sendQueries';
+
+/** A count tapped on another tab is newer than what is cached here, which shows only if no answer comes. */
+function useFreshAnswer(query) {
+  const isOutdated = Math.max(query.dataUpdatedAt, query.errorUpdatedAt) < useSelector(selectReplacedAt);
+  return isOutdated && query.isFetching ? { refetch: query.refetch } : query;
+}
 
 /** The latest first page or, for as long as `hold` is set, the one that was there when it was set. */
 function useFirstPage(filter, { data, dataUpdatedAt }, hold) {
@@ -18,7 +26,9 @@ function useFirstPage(filter, { data, dataUpdatedAt }, hold) {
 /** The counts know nothing of a search, so there are none during one. */
 function useFilterCounts({ status, cause, period, search }) {
   const queryClient = useQueryClient();
-  const { data, refetch } = useSendCounts(period, { enabled: !search, refetchInterval: REFRESH_MS });
+  const { data, refetch } = useFreshAnswer(
+    useSendCounts(period, { enabled: !search, refetchInterval: REFRESH_MS }),
+  );
   // Choosing a chip or a cause fetches its rows, and its count has to agree with them.
   useEffect(() => {
     queryClient.invalidateQueries({ queryKey: ['sendCounts'] }, { cancelRefetch: false });
@@ -32,7 +42,7 @@ function useFilterCounts({ status, cause, period, search }) {
  * @param {{ hold: boolean }} options while `hold` is set, a refresh moves no row and gives `news` instead
  */
 export function useSendList(filter, { hold }) {
-  const newest = useNewestSends(filter);
+  const newest = useFreshAnswer(useNewestSends(filter));
   const { page, fetchedAt } = useFirstPage(filter, newest, hold);
   const older = useOlderSends(filter, { page, fetchedAt });
   const counts = useFilterCounts(filter);
