@@ -23,11 +23,9 @@ export function App({ services }) {
   useEffect(() => runtime.start(), [runtime]);
   useDeviceLanguage();
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  // A cached answer may be what crashed a screen, and would do so again.
-  const forgetAnswers = () => runtime.queryClient.clear();
 
   return (
-    <ErrorBoundary crashReporter={services.crashReporter} onRestart={forgetAnswers}>
+    <ErrorBoundary crashReporter={services.crashReporter} onRestart={runtime.resetAfterCrash}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <ServicesContext value={runtime.services}>

@@ -43,7 +43,7 @@ test('a stranger signs up, makes a key, uses up the day’s tests, upgrades and 
   await app.openTab('Account');
   await expect(page.getByText(/^Used today \(UTC\)\s*5 of 5$/)).toBeVisible();
   await press('Upgrade');
-  await press('Buy Starter');
+  await press(/^Buy Starter/);
   await expect(page.getByRole('heading', { name: 'Starter' })).toBeVisible();
 
   expect(await send('The sixth')).toBe('200');

@@ -3,6 +3,7 @@ import { createSession } from './Auth/session';
 import { createTokensToEnd } from './Auth/tokensToEnd';
 import { syncClock } from './Clock/serverClock';
 import { scrubError } from './Crash/scrubError';
+import { dropSecret } from './Keys/heldSecret';
 import { watchConnectivity } from './Query/connectivity';
 import { createQueryClient } from './Query/queryClient';
 
@@ -28,6 +29,11 @@ export function createRuntime(services, { onPlanRequired }) {
       session.restore();
       const stops = [watchConnectivity(api.baseUrl), tokensToEnd.keepTrying()];
       return () => stops.forEach((stop) => stop());
+    },
+    /** A cached answer could crash its screen again, and a new key's secret has lost its screen. */
+    resetAfterCrash() {
+      queryClient.clear();
+      dropSecret();
     },
   };
 }

@@ -34,11 +34,8 @@ export function UpgradeScreen({ navigation }) {
   const footer = chosen && (
     <>
       <CheckoutNotice account={account} checkout={checkout} />
-      <Text variant="caption" tone="muted" className="text-center">
-        {t('upgrade.charge', { price: priceOf(chosen) })}
-      </Text>
       <Button
-        label={t('upgrade.buy', { plan: PLANS[chosen].name })}
+        label={t('upgrade.buy', { plan: PLANS[chosen].name, price: priceOf(chosen) })}
         busy={checkout.isBuying}
         disabled={!isOnline || checkout.isRestoring || checkout.outcome === 'unconfirmed'}
         onPress={() => checkout.buy(PLANS[chosen].productId)}

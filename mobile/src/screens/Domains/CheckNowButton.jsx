@@ -20,7 +20,7 @@ export function CheckNowButton({ domain }) {
     // The server leaves the time as it was when no look-up got an answer.
     if (checked.lastCheckedAt === domain.lastCheckedAt) showToast(t('check.noAnswer'), { tone: 'danger' });
     else if (conditionOf(checked) === 'verified') showToast(t('check.verified'));
-    else showToast(t('recordsFound', counts), { tone: 'danger' });
+    else showToast(t('recordsFound', counts), { tone: 'neutral' });
   }
 
   return (
