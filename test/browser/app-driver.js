@@ -28,6 +28,8 @@ export function driveApp(page, appUrl) {
       await expect(page.getByRole('tablist')).toBeVisible();
     },
 
+    button: (name) => page.getByRole('button', { name, exact: true }),
+
     openTab: (name) => page.getByRole('tab').nth(TABS.indexOf(name)).click(),
 
     /** A browser has no pull to refresh, so this presses "Last updated". */

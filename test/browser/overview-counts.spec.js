@@ -11,8 +11,6 @@ const HISTORY = [
   ['2027-01-20T13:00:00.000Z', [1, 1, 0, 1, 0]],
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-
 // Tall enough for a list to draw all of its rows.
 test.use({ viewport: { width: 390, height: 3200 } });
 
@@ -37,7 +35,7 @@ test('every count opens that many sends', async ({ app, page }) => {
   test.slow();
   async function expectRows(cases) {
     for (const [name, count, status = ''] of cases) {
-      await button(page, name).click();
+      await app.button(name).click();
       await expect(page.getByText(new RegExp(`^${count} sends? in this list`)), String(name)).toBeVisible();
       await expect(page.getByTestId('send-row')).toHaveText(Array(count).fill(new RegExp(status)));
       await app.openTab('Overview');

@@ -3,8 +3,6 @@ import { expect, test } from './fixtures.js';
 
 const NOW = '2027-01-20T23:30:00Z';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-
 let account;
 
 test.beforeEach(async ({ app, page, world }) => {
@@ -20,8 +18,8 @@ test.beforeEach(async ({ app, page, world }) => {
     await account.addHistory(count, { createdAt: new Date(moment) });
   }
   await app.signIn(account);
-  await expect(button(page, /^Sent today 18/)).toBeVisible();
-  await expect(button(page, /^Delivered 22/)).toBeVisible();
+  await expect(app.button(/^Sent today 18/)).toBeVisible();
+  await expect(app.button(/^Delivered 22/)).toBeVisible();
 });
 
 for (const [timezoneId, dayStart, reset] of [
@@ -31,9 +29,9 @@ for (const [timezoneId, dayStart, reset] of [
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
-    test('the figures are UTC’s, and only the day’s start and the reset are local', async ({ page }) => {
-      await expect(button(page, 'Sent today 18 +50% on this time yesterday')).toBeVisible();
-      await expect(button(page, 'Sent this month 22 −50% on this point last month')).toBeVisible();
+    test('the figures are UTC’s, and only the day’s start and the reset are local', async ({ app, page }) => {
+      await expect(app.button('Sent today 18 +50% on this time yesterday')).toBeVisible();
+      await expect(app.button('Sent this month 22 −50% on this point last month')).toBeVisible();
       await expect(page.getByText('At this pace the quota runs out on 26 Jan')).toBeVisible();
       await page.getByRole('slider').press('End');
       await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^20 Jan UTC, 18 sent/);
@@ -52,26 +50,26 @@ test('the counts refresh on request, on focus and on return to the foreground', 
 
   await account.send();
   await app.refresh();
-  await expect(button(page, /^Sent today 19/)).toBeVisible();
+  await expect(app.button(/^Sent today 19/)).toBeVisible();
 
   await app.openTab('Keys');
   await account.send();
   await app.openTab('Overview');
-  await expect(button(page, /^Sent today 20/)).toBeVisible();
+  await expect(app.button(/^Sent today 20/)).toBeVisible();
 
   await setVisibility('hidden');
   await account.send();
   await setVisibility('visible');
-  await expect(button(page, /^Sent today 21/)).toBeVisible();
+  await expect(app.button(/^Sent today 21/)).toBeVisible();
 });
 
-test('today starts again by itself at the UTC day’s end', async ({ page, world }) => {
+test('today starts again by itself at the UTC day’s end', async ({ app, page, world }) => {
   await page.getByRole('radio', { name: 'Today' }).click();
-  await expect(button(page, /^Delivered 18/)).toBeVisible();
+  await expect(app.button(/^Delivered 18/)).toBeVisible();
   world.clock.advance(HOUR_MS);
   await page.clock.fastForward(HOUR_MS);
-  await expect(button(page, 'Sent today 0')).toBeVisible();
-  await expect(button(page, 'Delivered 0 —')).toBeVisible();
+  await expect(app.button('Sent today 0')).toBeVisible();
+  await expect(app.button('Delivered 0 —')).toBeVisible();
 });
 
 test('a saved day that is over is named by its date, and opens that day’s sends', async ({
@@ -80,14 +78,14 @@ test('a saved day that is over is named by its date, and opens that day’s send
   world,
 }) => {
   await page.getByRole('radio', { name: 'Today' }).click();
-  await expect(button(page, /^Delivered 18/)).toBeVisible();
+  await expect(app.button(/^Delivered 18/)).toBeVisible();
   await app.goOffline();
   world.clock.advance(HOUR_MS);
   await page.clock.fastForward(HOUR_MS);
   await app.restart();
   await expect(page.getByRole('radio', { name: '20 Jan' })).toBeVisible();
 
-  await button(page, /^Sent on 20 Jan 18/).click();
+  await app.button(/^Sent on 20 Jan 18/).click();
   await app.goOnline();
   await expect(page.getByRole('radio', { name: 'All 18' })).toBeChecked();
 });

@@ -5,21 +5,18 @@ const NOW = '2027-01-20T14:32:00Z';
 const AMBER = '#D98600';
 const PAID = { plan: 'paid_tier_1' };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-
 test.beforeEach(({ world }) => world.clock.set(NOW));
 
 test('1. Signed out, valid credentials → sign in → Overview shows the account’s counts', async ({
   app,
-  page,
   world,
 }) => {
   const account = await world.createAccount(PAID);
   await account.addHistory(4, { createdAt: addMs(NOW, -3 * DAY_MS) });
   await account.send({ to: ['billing@example.org', 'team@example.org'] });
   await app.signIn(account);
-  await expect(button(page, 'Sent today 2')).toBeVisible();
-  await expect(button(page, 'Sent this month 6')).toBeVisible();
+  await expect(app.button('Sent today 2')).toBeVisible();
+  await expect(app.button('Sent this month 6')).toBeVisible();
 });
 
 test('2. Free account with testTotalUsed 10 → open Overview → shows 10/10 and the upgrade message', async ({
@@ -37,7 +34,7 @@ test('2. Free account with testTotalUsed 10 → open Overview → shows 10/10 an
   await expect(page.getByText('5/5 tests used today')).toBeVisible();
   await expect(page.getByText('Test allowance used — upgrade to keep sending')).toBeVisible();
 
-  await button(page, 'Upgrade').click();
+  await app.button('Upgrade').click();
   await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
 });
 
@@ -58,16 +55,15 @@ test('3. Paid account, sentMonth 8,500, quota 10,000 → open Overview → bar r
 
 test('4. Month stats total 200, bounced 12 → open Overview → bounce rate 6.0 % and the warning banner is shown', async ({
   app,
-  page,
   world,
 }) => {
   const account = await world.createAccount(PAID);
   await account.addHistory(188);
   await account.addHistory(12, { status: 'bounced', createdAt: addMs(NOW, -DAY_MS) });
   await app.signIn(account);
-  await expect(button(page, 'Bounced 12 6.0%')).toBeVisible();
+  await expect(app.button('Bounced 12 6.0%')).toBeVisible();
   await expect(
-    button(page, 'Bounce rate is 6.0% this month 12 of 200 bounced. Keep it under 4%.'),
+    app.button('Bounce rate is 6.0% this month 12 of 200 bounced. Keep it under 4%.'),
   ).toBeVisible();
 });
 
@@ -77,9 +73,9 @@ test('a new free account is told how to start, and whom it can send to', async (
   await expect(page.getByText('Send your first email')).toBeVisible();
   await expect(page.getByText(/^curl /)).toContainText(account.email);
   await expect(page.getByText(`${account.email}The only address that you can send to`)).toBeVisible();
-  await expect(button(page, 'Bounced 0 —')).toBeVisible();
+  await expect(app.button('Bounced 0 —')).toBeVisible();
 
-  await button(page, /^Send to other recipients/).click();
+  await app.button(/^Send to other recipients/).click();
   await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
 });
 
@@ -94,7 +90,7 @@ test('mail that waits, and requests that are refused, each get a notice', async 
   await Promise.all(Array.from({ length: 37 }, () => account.send()));
   world.clock.advance(2 * MINUTE_MS);
   await app.signIn(account);
-  await expect(button(page, '3 sends are waiting Oldest queued 22 min ago. Mailbox full.')).toBeVisible();
+  await expect(app.button('3 sends are waiting Oldest queued 22 min ago. Mailbox full.')).toBeVisible();
 
   await page.getByText('37 refused, the last 2 min ago: the key is revoked').click();
   await expect(page.getByRole('tab', { name: 'Keys', selected: true })).toBeVisible();
@@ -108,11 +104,11 @@ test('one failed request leaves the rest on the screen', async ({ app, page, wor
   );
   await app.signIn(account);
   await expect(page.getByText('This could not be loaded')).toBeVisible();
-  await expect(button(page, 'Delivered 3 100.0%')).toBeVisible();
+  await expect(app.button('Delivered 3 100.0%')).toBeVisible();
 
   await page.unrouteAll();
-  await button(page, 'Try again').click();
-  await expect(button(page, 'Sent today 3')).toBeVisible();
+  await app.button('Try again').click();
+  await expect(app.button('Sent today 3')).toBeVisible();
 });
 
 test('eight-digit counts stay whole at 320 pt', async ({ app, page, world }) => {

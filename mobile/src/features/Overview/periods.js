@@ -1,16 +1,14 @@
 import { utcSpan } from '@postlark/contract';
+import { periodAround } from '../Sends/periods';
 
 /** @typedef {import('../Sends/sendFilterSlice').Period} Period */
 
 const UNITS = { today: { whole: 'day', bar: 'hour' }, month: { whole: 'month', bar: 'day' } };
 
-/** @returns {Period} the one that holds `moment` */
-export const periodAt = (unit, moment) => ({ unit, start: utcSpan(unit, moment).since.toISOString() });
-
 export const endOf = ({ unit, start }) => utcSpan(unit, start).until;
 
 /** The day or month that the stats were counted in. For saved ones, that may no longer be the present one. */
-export const periodOfStats = ({ period, series }) => periodAt(UNITS[period].whole, series[0].start);
+export const periodOfStats = ({ period, series }) => periodAround(UNITS[period].whole, series[0].start);
 
 /**
  * A bar for each hour or day so far, and a slot for every one in the period, past or to come.
@@ -21,8 +19,8 @@ export function chartOf(stats) {
   const figures = (period, { total = 0, bounced = 0 } = {}) => ({ period, total, bounced });
   const whole = periodOfStats(stats);
   const unit = UNITS[stats.period].bar;
-  const slots = [periodAt(unit, whole.start)];
-  while (endOf(slots.at(-1)) < endOf(whole)) slots.push(periodAt(unit, endOf(slots.at(-1))));
+  const slots = [periodAround(unit, whole.start)];
+  while (endOf(slots.at(-1)) < endOf(whole)) slots.push(periodAround(unit, endOf(slots.at(-1))));
 
   const counted = new Map(stats.series.map((counts) => [Date.parse(counts.start), counts]));
   const latest = Math.max(...counted.keys());

@@ -10,7 +10,7 @@ export function boundsOf(period) {
 export const isSamePeriod = (period, other) =>
   period?.unit === other?.unit && boundsOf(period).since === boundsOf(other).since;
 
-const periodAround = (unit, now) => ({ unit, start: utcSpan(unit, now).since.toISOString() });
+export const periodAround = (unit, now) => ({ unit, start: utcSpan(unit, now).since.toISOString() });
 
 export const isUnderWay = (period, now) => isSamePeriod(period, periodAround(period.unit, now));
 

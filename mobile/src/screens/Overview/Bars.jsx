@@ -6,7 +6,7 @@ import { useWording } from './useWording';
 const TALLEST = 70;
 // One send, or one bounce, among thousands must still show.
 const SHORTEST = { sent: 3, bounced: 1.5 };
-const FILLS = { even: 'bg-brand/80', chosen: 'bg-good', dimmed: 'bg-brand/40' };
+const FILLS = { even: 'bg-brand opacity-90', chosen: 'bg-good', dimmed: 'bg-brand opacity-50' };
 
 /** `bar` is missing for an hour or day still to come. A dot marks one whose bounce rate is too high. */
 function Bar({ bar = { total: 0, bounced: 0 }, pointsPerSend, fill }) {

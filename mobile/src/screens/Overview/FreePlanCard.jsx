@@ -1,7 +1,8 @@
 import { TEST_ALLOWANCE } from '@postlark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes';
-import { endOf, periodAt } from '../../features/Overview/periods';
+import { endOf } from '../../features/Overview/periods';
+import { periodAround } from '../../features/Sends/periods';
 import { toServerTime } from '../../services/Clock/serverClock';
 import { FactList } from './FactList';
 import { useWording } from './useWording';
@@ -12,7 +13,7 @@ export function FreePlanCard({ account, updatedAt }) {
   const navigation = useNavigation();
   const { testTodayUsed: used, testTotalUsed, verifiedAddress } = account;
   const { perDay, total } = TEST_ALLOWANCE;
-  const day = periodAt('day', toServerTime(updatedAt));
+  const day = periodAround('day', toServerTime(updatedAt));
   const mustWait = used >= perDay && testTotalUsed < total && !isOver(day);
 
   const facts = [

@@ -1,4 +1,5 @@
 import { PLANS } from '@postlark/contract';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { LastUpdated } from '../../components/LastUpdated';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -22,7 +23,8 @@ export function OverviewScreen({ navigation }) {
   // With no counts at all, the summary's explanation is enough.
   const showsDelivery = updatedAt !== null || usage.isLoading;
 
-  const planButton = plan && (
+  const hasRoomForPlan = useWindowDimensions().fontScale <= 1.4;
+  const planButton = plan && hasRoomForPlan && (
     <Button
       compact
       variant="onHeader"

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { periodAt } from '../../features/Overview/periods';
 import { forecastOf, quotaOf } from '../../features/Overview/quota';
+import { periodAround } from '../../features/Sends/periods';
 import { useColors } from '../../utils/useColors';
 import { QuotaUsedUp } from './QuotaUsedUp';
 import { useWording } from './useWording';
@@ -40,7 +40,7 @@ function Forecast({ usage }) {
   if (!forecast) return null;
   if (!forecast.runsOutOn) return <Text variant="small">{t('quota.lasts', forecast)}</Text>;
 
-  const day = periodAt('day', forecast.runsOutOn);
+  const day = periodAround('day', forecast.runsOutOn);
   const isAhead = forecast.runsOutOn > new Date(usage.fetchedAt);
   return (
     <Text variant="small" font="bold" tone="warning">
@@ -89,16 +89,14 @@ export function Quota({ usage, month }) {
   const context = quota.isAllowance ? 'tests' : undefined;
   return (
     <View className="gap-2">
-      <View className="flex-row items-end gap-3">
-        <View className="flex-1 flex-row flex-wrap gap-x-2">
-          <Text variant="small" font="bold" className="shrink">
-            {t('quota.used', { context, used: quota.used, limit: quota.limit })}
-          </Text>
-          <Text variant="small" tone="muted" className="shrink">
-            {t('quota.left', { count: quota.left })}
-          </Text>
-        </View>
-        <Text variant="small" font="extrabold" tone={LEVEL_TONES[quota.level].text}>
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text variant="small" font="bold" className="shrink">
+          {t('quota.used', { context, used: quota.used, limit: quota.limit })}
+        </Text>
+        <Text variant="small" tone="muted" className="shrink">
+          {t('quota.left', { count: quota.left })}
+        </Text>
+        <Text variant="small" font="extrabold" tone={LEVEL_TONES[quota.level].text} className="ml-auto">
           {format.percent(quota.percent / 100)}
         </Text>
       </View>

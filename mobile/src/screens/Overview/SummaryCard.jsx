@@ -2,8 +2,8 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { fitFigures } from '../../features/Overview/layout';
-import { periodAt } from '../../features/Overview/periods';
 import { changeOf } from '../../features/Overview/rates';
+import { periodAround } from '../../features/Sends/periods';
 import { useOpenSends } from '../../services/Sends/useOpenSends';
 import { Quota } from './Quota';
 import { useWording } from './useWording';
@@ -41,8 +41,8 @@ function SentCount({ count, comparison, period, layout }) {
 export function SummaryCard({ usage }) {
   const { t, format, isOver } = useWording();
   const { sentToday, sentMonth, comparisons, fetchedAt } = usage;
-  const day = periodAt('day', fetchedAt);
-  const month = periodAt('month', fetchedAt);
+  const day = periodAround('day', fetchedAt);
+  const month = periodAround('month', fetchedAt);
   const labelWidth = isOver(day) ? LABEL_WIDTHS.dated : LABEL_WIDTHS.plain;
   const layout = fitFigures(useWindowDimensions(), { ...ROW, labelWidth, largest: sentMonth });
 
