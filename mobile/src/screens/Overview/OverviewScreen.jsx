@@ -20,8 +20,8 @@ export function OverviewScreen({ navigation }) {
   const { t, format } = useWording();
   const { account, usage, stats, updatedAt, refresh } = useOverview();
   const plan = PLANS[account.data?.plan];
-  // With no counts at all, the summary's explanation is enough.
-  const showsDelivery = updatedAt !== null || usage.isLoading;
+  // When the summary and the month are both missing, one explanation is enough.
+  const showsDelivery = usage.isLoading || Boolean(usage.data ?? stats.month.data);
 
   const hasRoomForPlan = useWindowDimensions().fontScale <= 1.4;
   const planButton = plan && hasRoomForPlan && (
