@@ -39,7 +39,7 @@ export function RevealExit({ isSignedIn }) {
     <Dialog
       title={t('reveal.back.title')}
       message={t('reveal.back.message')}
-      confirm={{ label: t('reveal.back.confirm'), onPress: dropSecret }}
+      confirm={{ variant: 'dangerTint', label: t('reveal.back.confirm'), onPress: dropSecret }}
       cancelLabel={t('reveal.back.stay')}
       onCancel={() => setAsking(false)}
     />
