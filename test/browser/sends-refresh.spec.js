@@ -100,7 +100,9 @@ test('the filter and the place survive a send and another tab, and a new filter 
   expect(await row.boundingBox()).toEqual(place);
 
   sends.takeRequests();
+  await sends.addSends('paid', 1);
   await sends.chip('All').click();
+  await expect(sends.chip('All 122')).toBeChecked();
   await expect(sends.row('new-0@example.org')).toBeInViewport();
   expect(await sends.scrollTop()).toBe(0);
   expect(sends.takeRequests()).toEqual(ONE_REFRESH);

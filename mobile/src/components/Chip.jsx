@@ -2,7 +2,7 @@ import { Pressable } from 'react-native';
 import { Text } from './Text';
 
 /** One choice of several. Put the chips in a view with `role="radiogroup"`. */
-export function Chip({ label, detail, selected, className = '', ...props }) {
+export function Chip({ label, selected, className = '', ...props }) {
   const ground = selected ? 'border-text bg-text' : 'border-line bg-card';
   const tone = selected ? 'card' : 'text';
   return (
@@ -14,7 +14,6 @@ export function Chip({ label, detail, selected, className = '', ...props }) {
     >
       <Text variant="small" font="bold" tone={tone} className="text-center">
         {label}
-        {detail != null && <Text variant="small" tone={tone}>{` ${detail}`}</Text>}
       </Text>
     </Pressable>
   );

@@ -34,7 +34,7 @@ export function LastUpdated({ at, onRefresh }) {
       onPress={refresh}
       className="min-h-11 shrink flex-row items-center gap-1 self-center px-1 active:opacity-50"
     >
-      <Text variant="caption" tone="muted" className="shrink">
+      <Text variant="caption" tone="muted" className="shrink text-right">
         {label}
       </Text>
       {isOnline && (

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectReplacedAt } from '../../features/Sends/sendFilterSlice';
 import { findNews, mergeRows } from '../../features/Sends/sendRows';
@@ -29,10 +29,11 @@ function useFilterCounts({ status, cause, period, search }) {
   const { data, refetch } = useFreshAnswer(
     useSendCounts(period, { enabled: !search, refetchInterval: REFRESH_MS }),
   );
-  // Choosing a chip or a cause fetches its rows, and its count has to agree with them.
+  // Choosing a chip or a cause fetches its rows. The counts have to agree, but need not delay the tap.
+  const choice = useDeferredValue(`${status} ${cause}`);
   useEffect(() => {
     queryClient.invalidateQueries({ queryKey: ['sendCounts'] }, { cancelRefetch: false });
-  }, [queryClient, status, cause]);
+  }, [queryClient, choice]);
   return search ? null : { data, refetch };
 }
 
