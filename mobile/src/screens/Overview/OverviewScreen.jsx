@@ -7,6 +7,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { ROUTES } from '../../constants/routes';
+import { useIsOnline } from '../../services/Query/connectivity';
 import { useOverview } from '../../services/Usage/useOverview';
 import { Delivery } from './Delivery';
 import { FreePlanCard } from './FreePlanCard';
@@ -20,8 +21,9 @@ export function OverviewScreen({ navigation }) {
   const { t, format } = useWording();
   const { account, usage, stats, updatedAt, refresh } = useOverview();
   const plan = PLANS[account.data?.plan];
-  // When the summary and the month are both missing, one explanation is enough.
-  const showsDelivery = usage.isLoading || Boolean(usage.data ?? stats.month.data);
+  const isOnline = useIsOnline();
+  // With no counts at all, and none on their way, the summary's explanation is enough.
+  const showsDelivery = updatedAt !== null || (isOnline && usage.isLoading);
 
   const hasRoomForPlan = useWindowDimensions().fontScale <= 1.4;
   const planButton = plan && hasRoomForPlan && (
