@@ -3,9 +3,9 @@ import { Text } from '../../components/Text';
 import { breaksRule } from '../../features/Overview/rates';
 import { useWording } from './useWording';
 
-const TALLEST = 70;
+const TALLEST = 69;
 // One send, or one bounce, among thousands must still show.
-const SHORTEST = { sent: 3, bounced: 1.5 };
+const SHORTEST = { sent: 3, bounced: 2 };
 const FILLS = { even: 'bg-brand opacity-90', chosen: 'bg-good', dimmed: 'bg-brand opacity-50' };
 
 /** `bar` is missing for an hour or day still to come. A dot marks one whose bounce rate is too high. */
@@ -15,7 +15,7 @@ function Bar({ bar = { total: 0, bounced: 0 }, pointsPerSend, fill }) {
   return (
     <View className="mx-[1.5px] flex-1 gap-[3px]">
       {breaksRule(bar, 'bounced') && <View className="h-1.5 w-1.5 self-center rounded-full bg-danger" />}
-      <View className="overflow-hidden rounded-b-[1px] rounded-t-[3px]">
+      <View className="gap-px overflow-hidden rounded-b-[1px] rounded-t-[3px]">
         {total === 0 && <View className={`h-[3px] ${fill === 'chosen' ? 'bg-text' : 'bg-line'}`} />}
         {total > bounced && <View className={FILLS[fill]} style={sized(total - bounced, SHORTEST.sent)} />}
         {bounced > 0 && <View className="bg-danger" style={sized(bounced, SHORTEST.bounced)} />}
