@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PullToRefresh } from '../../components/PullToRefresh';
@@ -30,7 +29,6 @@ export function SendsScreen() {
   const { isReading, goToTop, listProps } = useReadingPosition(filter);
   const list = useSendList(filter, { hold: isReading });
   const openDetail = useOpenSendDetail();
-  const isSettled = useDeferredValue(filter) === filter;
   const isFocused = useIsFocused();
   const format = useFormat();
   const now = useNow();
@@ -56,7 +54,7 @@ export function SendsScreen() {
       <FlatList
         {...listProps}
         testID="send-list"
-        data={isSettled ? cells : cells.slice(0, FIRST_CELLS)}
+        data={list.isSettled ? cells : cells.slice(0, FIRST_CELLS)}
         keyExtractor={keyOf}
         initialNumToRender={FIRST_CELLS}
         renderItem={({ item }) =>
@@ -81,7 +79,7 @@ export function SendsScreen() {
         }
         stickyHeaderIndices={STICKY_CHIPS}
         refreshControl={<PullToRefresh onRefresh={list.refresh} style={{ zIndex: 1 }} />}
-        onEndReached={isFocused && isSettled && !list.pageError ? list.loadMore : undefined}
+        onEndReached={isFocused && list.isSettled && !list.pageError ? list.loadMore : undefined}
         onEndReachedThreshold={1.5}
         windowSize={7}
         scrollEventThrottle={50}

@@ -18,12 +18,13 @@ const toParams = ({ status, cause, period, search }) => ({
 export const isSlowSearch = (error) => Boolean(error?.fields?.q);
 
 /** The first page is a query of its own, so that a refresh costs one page however many were read. */
-export function useNewestSends(filter) {
+export function useNewestSends(filter, { enabled }) {
   const { api } = useServices();
   const params = toParams(filter);
   return useScreenQuery({
     queryKey: ['sends', params],
     queryFn: ({ signal }) => api.listSends(params, { signal }),
+    enabled,
     refetchInterval: ({ state }) => !isSlowSearch(state.error) && REFRESH_MS,
     ...(filter.search
       ? { gcTime: SEARCH_KEPT_MS, meta: { showsError: isSlowSearch } }

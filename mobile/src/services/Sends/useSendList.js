@@ -1,15 +1,16 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectReplacedAt } from '../../features/Sends/sendFilterSlice';
 import { findNews, mergeRows } from '../../features/Sends/sendRows';
+import { useIsOnline } from '../Query/connectivity';
 import { useOpenedSends } from './openedSends';
 import { REFRESH_MS, useNewestSends, useOlderSends, useSendCounts } from './sendQueries';
 
 /** A count tapped on another tab is newer than what is cached here, which shows only if no answer comes. */
 function useFreshAnswer(query) {
   const isOutdated = Math.max(query.dataUpdatedAt, query.errorUpdatedAt) < useSelector(selectReplacedAt);
-  return isOutdated && query.isFetching ? { refetch: query.refetch } : query;
+  const isComing = useIsOnline() && (query.isFetching || !query.isEnabled);
+  return isOutdated && isComing ? { refetch: query.refetch } : query;
 }
 
 /** The latest first page or, for as long as `hold` is set, the one that was there when it was set. */
@@ -24,17 +25,11 @@ function useFirstPage(filter, { data, dataUpdatedAt }, hold) {
 }
 
 /** The counts know nothing of a search, so there are none during one. */
-function useFilterCounts({ status, cause, period, search }) {
-  const queryClient = useQueryClient();
-  const { data, refetch } = useFreshAnswer(
-    useSendCounts(period, { enabled: !search, refetchInterval: REFRESH_MS }),
+function useFilterCounts({ period, search }, { enabled }) {
+  const counts = useFreshAnswer(
+    useSendCounts(period, { enabled: enabled && !search, refetchInterval: REFRESH_MS }),
   );
-  // Choosing a chip or a cause fetches its rows. The counts have to agree, but need not delay the tap.
-  const choice = useDeferredValue(`${status} ${cause}`);
-  useEffect(() => {
-    queryClient.invalidateQueries({ queryKey: ['sendCounts'] }, { cancelRefetch: false });
-  }, [queryClient, choice]);
-  return search ? null : { data, refetch };
+  return search ? null : counts;
 }
 
 /**
@@ -43,10 +38,12 @@ function useFilterCounts({ status, cause, period, search }) {
  * @param {{ hold: boolean }} options while `hold` is set, a refresh moves no row and gives `news` instead
  */
 export function useSendList(filter, { hold }) {
-  const newest = useFreshAnswer(useNewestSends(filter));
+  // A new filter first draws what is cached. Then its rows and the counts are both fetched, so that they agree.
+  const isSettled = useDeferredValue(filter) === filter;
+  const newest = useFreshAnswer(useNewestSends(filter, { enabled: isSettled }));
   const { page, fetchedAt } = useFirstPage(filter, newest, hold);
   const older = useOlderSends(filter, { page, fetchedAt });
-  const counts = useFilterCounts(filter);
+  const counts = useFilterCounts(filter, { enabled: isSettled });
   const opened = useOpenedSends();
 
   const pages = useMemo(() => (page ? [page, ...(older.data?.pages ?? [])] : []), [page, older.data]);
@@ -55,6 +52,8 @@ export function useSendList(filter, { hold }) {
 
   return {
     rows,
+    /** False while a new filter is drawn for the first time. */
+    isSettled,
     counts: counts?.data,
     /** The first page's query, for its time and for why there are no rows. */
     newest,
