@@ -58,7 +58,10 @@ export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', 'mobile/android/', 'mobile/ios/']),
   { files: ['**/*.{js,jsx}'], extends: [js.configs.recommended] },
   { files: APP_FILES, extends: [expo] },
-  { files: ['mobile/*.config.js', 'dev/mobile/*.config.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['mobile/*.config.js', 'mobile/plugins/*.js', 'dev/mobile/*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['mobile/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['**/*.js'],
