@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SENDS_PAGE_SIZE } from '@postlark/contract';
-import PQueue from 'p-queue';
+import { Semaphore } from 'async-mutex';
 import { DataSource } from 'typeorm';
 import { invalidInput, notFound } from '../common/api-error.js';
 import { cursorAfter } from './cursor.js';
@@ -14,7 +14,7 @@ const QUERY_CANCELED = '57014';
 @Dependencies(DataSource)
 export class SendLogService {
   // A term too short for the trigram index scans, so searches get only a part of the pool.
-  #searches = new PQueue({ concurrency: 3 });
+  #searches = new Semaphore(3);
 
   constructor(dataSource) {
     this.dataSource = dataSource;
@@ -23,7 +23,7 @@ export class SendLogService {
   async page(accountId, { limit = SENDS_PAGE_SIZE, ...filter }) {
     const query = pageQuery(accountId, filter, limit + 1);
     const rows = await (filter.q
-      ? this.#searches.add(() => this.#search(query))
+      ? this.#searches.runExclusive(() => this.#search(query))
       : this.dataSource.query(...query));
     const items = rows.slice(0, limit);
     return { items, nextCursor: rows.length > limit ? cursorAfter(items.at(-1)) : null };
