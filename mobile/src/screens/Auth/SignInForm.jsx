@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { signInSchema } from '@postlark/contract';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +13,7 @@ import { selectSessionStatus } from '../../features/Auth/sessionSlice';
 import { describeError } from '../../services/Api/describeError';
 import { useSignIn } from '../../services/Auth/authQueries';
 import { withholdFromReports } from '../../services/Crash/scrubError';
+import { formResolver } from '../../utils/formResolver';
 
 const REFUSALS = { invalid_credentials: 'wrongCredentials', account_locked: 'locked' };
 
@@ -32,7 +32,7 @@ export function SignInForm() {
   const signIn = useSignIn();
   const [passwordShown, setPasswordShown] = useState(false);
   const { control, getValues, handleSubmit, setFocus } = useForm({
-    resolver: standardSchemaResolver(signInSchema),
+    resolver: formResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
   useEffect(() => withholdFromReports(() => getValues('password')), [getValues]);

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { newDomainSchema } from '@postlark/contract';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { ROUTES } from '../../constants/routes';
 import { useAddDomain } from '../../services/Domains/domainQueries';
 import { useIsOnline } from '../../services/Query/connectivity';
+import { formResolver } from '../../utils/formResolver';
 import { DiscardQuestion } from './DiscardQuestion';
 import { SetupSteps } from './SetupSteps';
 
@@ -25,7 +25,7 @@ export function AddDomainScreen({ navigation }) {
   const isOnline = useIsOnline();
   const addition = useAddDomain((error) => refusalOf(error) !== null);
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: standardSchemaResolver(newDomainSchema),
+    resolver: formResolver(newDomainSchema),
     defaultValues: { name: '' },
   });
 

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { newKeySchema } from '@postlark/contract';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { isNameTaken, isSameName } from '../../features/Keys/keyRules';
 import { useKeys } from '../../services/Keys/keyQueries';
+import { formResolver } from '../../utils/formResolver';
 
 const BLANK = { name: '', permission: 'sending' };
 
@@ -19,7 +19,7 @@ export function useNewKeyForm({ unsettled, create }) {
 
   const { control, handleSubmit, setError } = useForm({
     mode: 'onChange',
-    resolver: standardSchemaResolver(newKeySchema.refine(isFree, { path: ['name'], error: nameTaken })),
+    resolver: formResolver(newKeySchema.refine(isFree, { path: ['name'], error: nameTaken })),
     defaultValues: unsettled?.form ?? BLANK,
   });
 
