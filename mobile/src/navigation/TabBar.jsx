@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+
+// iOS has no tab role. VoiceOver says “tab, 1 of 5” inside a view with this one, which Android refuses.
+const BAR_ROLE = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 function Tab({ label, icon, selected, onPress }) {
   const tone = selected ? 'brand' : 'on-ink-muted';
@@ -39,7 +42,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE}
+      collapsable={false}
       className="flex-row border-t border-ink-line bg-ink"
       style={{ paddingBottom: insets.bottom }}
     >

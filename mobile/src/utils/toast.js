@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announce } from './announce';
 
 /**
  * @param {string} message
@@ -12,5 +12,5 @@ export function showToast(message, { tone = 'good', action } = {}) {
     props: { tone, action },
     visibilityTime: tone === 'danger' ? 8000 : 2500,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }

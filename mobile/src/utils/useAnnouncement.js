@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announce } from './announce';
 
 /** Has the screen reader say `message` when it appears. On a phone, `role="alert"` alone says nothing. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
 }

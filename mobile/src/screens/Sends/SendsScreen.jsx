@@ -78,6 +78,8 @@ export function SendsScreen() {
           </View>
         }
         stickyHeaderIndices={STICKY_CHIPS}
+        // Android clips by default, and can crash when a list with a sticky row then changes.
+        removeClippedSubviews={false}
         refreshControl={<PullToRefresh onRefresh={list.refresh} style={{ zIndex: 1 }} />}
         onEndReached={isFocused && list.isSettled && !list.pageError ? list.loadMore : undefined}
         onEndReachedThreshold={1.5}

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import { Text } from '../../components/Text';
 import { statusChosen } from '../../features/Sends/sendFilterSlice';
 import { useFormat } from '../../utils/format';
+import { STICKY_PRESS } from './stickyPress';
 
 const STATUSES = ['all', ...SEND_STATUSES];
 
@@ -20,6 +21,7 @@ const StatusChip = memo(function StatusChip({ status, count, selected }) {
   const isCounted = count !== undefined;
   return (
     <Pressable
+      {...STICKY_PRESS}
       role="radio"
       aria-checked={selected}
       onPress={() => dispatch(statusChosen(status))}
