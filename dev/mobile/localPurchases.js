@@ -1,4 +1,4 @@
-import { DAY_MS, PLANS } from '@postlark/contract';
+import { addMs, DAY_MS, PLANS } from '@postlark/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { readLocalReceipt, writeLocalReceipt } from '../local-receipts';
@@ -6,6 +6,7 @@ import { readLocalReceipt, writeLocalReceipt } from '../local-receipts';
 const RECEIPT_KEY = 'dev/store/receipt';
 const PENDING_KEY = 'dev/store/pending';
 const PAYMENT_MS = 600;
+const PERIOD_MS = 30 * DAY_MS;
 
 const PRODUCTS = [
   { productId: PLANS.paid_tier_1.productId, price: '$9.99' },
@@ -13,7 +14,7 @@ const PRODUCTS = [
 ];
 
 async function subscribe(productId) {
-  const expiresAt = new Date(Date.now() + 30 * DAY_MS);
+  const expiresAt = addMs(Date.now(), PERIOD_MS);
   const receipt = writeLocalReceipt({ subscriptionId: randomUUID(), productId, expiresAt });
   await AsyncStorage.setItem(RECEIPT_KEY, receipt);
   await AsyncStorage.removeItem(PENDING_KEY);
@@ -23,7 +24,7 @@ async function subscribe(productId) {
 /**
  * A store that charges nothing and remembers its last sale on the device. `outcome` says how purchases end:
  * `purchased`, `pending` (until `approvePending`), `failed` or `cancelled`.
- * @type {import('@postlark/mobile/src/services/Device/purchases').Purchases & { outcome: string, approvePending: Function }}
+ * @type {import('@postlark/mobile/src/services/Device/purchases').Purchases & { outcome: string, renew: Function, approvePending: Function }}
  */
 export const localPurchases = {
   outcome: 'purchased',
@@ -39,16 +40,21 @@ export const localPurchases = {
 
   async restore() {
     const held = await localPurchases.getEntitlement();
-    return held?.active
-      ? { productId: held.productId, receipt: await AsyncStorage.getItem(RECEIPT_KEY) }
-      : null;
+    return held?.active ? { productId: held.productId, receipt: held.receipt } : null;
   },
 
   async getEntitlement() {
-    const sale = readLocalReceipt(await AsyncStorage.getItem(RECEIPT_KEY));
+    const receipt = await AsyncStorage.getItem(RECEIPT_KEY);
+    const sale = readLocalReceipt(receipt);
     if (!sale) return null;
     const { productId, expiresAt } = sale;
-    return { productId, active: expiresAt > Date.now(), expiresAt: expiresAt.toISOString() };
+    return { productId, receipt, active: expiresAt > Date.now(), expiresAt: expiresAt.toISOString() };
+  },
+
+  async renew() {
+    const sale = readLocalReceipt(await AsyncStorage.getItem(RECEIPT_KEY));
+    const expiresAt = addMs(sale.expiresAt, PERIOD_MS);
+    await AsyncStorage.setItem(RECEIPT_KEY, writeLocalReceipt({ ...sale, expiresAt }));
   },
 
   async approvePending() {

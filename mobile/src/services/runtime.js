@@ -1,4 +1,5 @@
 import { createStore } from '../store/store';
+import { watchRenewals } from './Account/renewals';
 import { createSession } from './Auth/session';
 import { createTokensToEnd } from './Auth/tokensToEnd';
 import { syncClock } from './Clock/serverClock';
@@ -12,7 +13,7 @@ import { createQueryClient } from './Query/queryClient';
  * @param {import('../context/ServicesContext').Services} services
  */
 export function createRuntime(services, { onPlanRequired }) {
-  const { api, tokenStore, crashReporter } = services;
+  const { api, tokenStore, crashReporter, purchases } = services;
   const store = createStore();
   const queryClient = createQueryClient({ onUnauthorized: () => session.expire(), onPlanRequired });
   const tokensToEnd = createTokensToEnd({ api, tokenStore });
@@ -28,6 +29,7 @@ export function createRuntime(services, { onPlanRequired }) {
       api.onServerTime(syncClock);
       session.restore();
       const stops = [watchConnectivity(api.baseUrl), tokensToEnd.keepTrying()];
+      if (purchases) stops.push(watchRenewals({ api, purchases, queryClient }));
       return () => stops.forEach((stop) => stop());
     },
     /** A cached answer could crash its screen again, and a new key's secret has lost its screen. */

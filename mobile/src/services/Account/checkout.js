@@ -6,7 +6,7 @@ import { exceedsPlan } from '../../features/Account/plans';
  * @property {object} [account] when `confirmed`, the account with its new plan
  */
 
-const REFUSALS = { receipt_in_use: 'inUse', validation_error: 'rejected' };
+export const RECEIPT_REFUSALS = { receipt_in_use: 'inUse', validation_error: 'rejected' };
 
 /** Only the plan that the server reports confirms a purchase, whatever the store has said. */
 async function redeem(api, purchase) {
@@ -18,7 +18,7 @@ async function redeem(api, purchase) {
       : { outcome: 'confirmed', account };
   } catch (error) {
     if (error.status === 401) throw error;
-    return { outcome: REFUSALS[error.name] ?? 'unconfirmed' };
+    return { outcome: RECEIPT_REFUSALS[error.name] ?? 'unconfirmed' };
   }
 }
 

@@ -5,7 +5,7 @@
  * @typedef {{ productId: string, price: string }} Product `price` is for a month, as the store writes it
  * @typedef {{ productId: string, receipt: string }} Purchase the receipt is for the server's verifier
  * @typedef {{ status: 'purchased', receipt: string } | { status: 'pending' | 'failed' | 'cancelled' }} PurchaseResult
- * @typedef {{ productId: string, active: boolean, expiresAt: string | null }} Entitlement
+ * @typedef {Purchase & { active: boolean, expiresAt: string | null }} Entitlement with the latest renewal's receipt
  *
  * @typedef {object} Purchases Each call rejects if the store cannot be reached.
  * @property {() => Promise<Product[]>} getProducts
