@@ -10,11 +10,16 @@ const UNCOMPILED = [
   'react-redux',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const project = (platform, tests) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/${tests}`],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/setup.js'],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyStyles.js' },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/react-native-reanimated/plugin/'],
+});
+
+module.exports = {
+  projects: [project('ios', '*.test.js?(x)'), project('android', 'releaseEntry.test.jsx')],
   testTimeout: 60_000,
 };

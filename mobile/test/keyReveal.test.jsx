@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { secret } from '../../dev/mobile/fakeRecords';
+import { press } from './support/press';
 import { renderApp } from './support/renderApp';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -14,11 +15,6 @@ jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener
   backListeners.add(listener);
   return { remove: () => backListeners.delete(listener) };
 });
-
-async function press(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function createKey(overrides) {
   const services = renderApp(overrides);

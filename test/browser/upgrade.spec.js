@@ -114,3 +114,16 @@ test('a server with no verifier is known before paying', async ({ app, appUrl, p
     await world.close();
   }
 });
+
+test('a renewal reaches the server at launch, with no tap', async ({ app, page, world }) => {
+  const account = await world.createAccount();
+  await openUpgrade({ app, page }, account);
+  await buyStarter(page, 'purchased');
+  await expect(heading(page, 'Starter')).toBeVisible();
+  const paidUntil = async () => Date.parse((await ok(account.api.get('/account'))).renewsAt);
+  const firstEnd = await paidUntil();
+
+  await page.evaluate(() => globalThis.postlarkDev.services.purchases.renew());
+  await app.restart();
+  await expect.poll(paidUntil).toBeGreaterThan(firstEnd);
+});
