@@ -1,7 +1,6 @@
-import { Pressable, View } from 'react-native';
 import { TINTS } from '../constants/tones';
 import { useAnnouncement } from '../utils/useAnnouncement';
-import { Icon } from './Icon';
+import { NoticeRow } from './NoticeRow';
 import { Text } from './Text';
 
 const ICONS = { neutral: 'information-circle', good: 'checkmark-circle' };
@@ -16,33 +15,24 @@ export function Banner({
   announce,
 }) {
   useAnnouncement(announce && [title, message].filter(Boolean).join('. '));
-  const classes = `flex-row items-center gap-3 rounded-card px-4 py-3 ${TINTS[tone]}`;
-  const content = (
-    <>
-      <Icon name={icon} tone={tone} />
-      <View className="flex-1">
-        {title && (
-          <Text variant="small" font="bold" tone={tone}>
-            {title}
-          </Text>
-        )}
-        {message && (
-          <Text variant="small" tone={tone}>
-            {message}
-          </Text>
-        )}
-      </View>
-    </>
-  );
-
-  return onPress ? (
-    <Pressable role="button" onPress={onPress} className={`${classes} active:opacity-70`}>
-      {content}
-      <Icon name="chevron-forward" tone={tone} />
-    </Pressable>
-  ) : (
-    <View accessible role={announce ? 'alert' : undefined} className={classes}>
-      {content}
-    </View>
+  return (
+    <NoticeRow
+      icon={icon}
+      tone={tone}
+      role={announce ? 'alert' : undefined}
+      onPress={onPress}
+      className={`rounded-card py-3 ${TINTS[tone]}`}
+    >
+      {title && (
+        <Text variant="small" font="bold" tone={tone}>
+          {title}
+        </Text>
+      )}
+      {message && (
+        <Text variant="small" tone={tone}>
+          {message}
+        </Text>
+      )}
+    </NoticeRow>
   );
 }

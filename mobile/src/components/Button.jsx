@@ -1,6 +1,6 @@
-import { ActivityIndicator, Pressable } from 'react-native';
-import { useColors } from '../utils/useColors';
+import { Pressable } from 'react-native';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -25,7 +25,6 @@ export function Button({
   className = '',
   ...props
 }) {
-  const colors = useColors();
   const { ground, tone } = disabled ? DISABLED : VARIANTS[variant];
   const size = compact ? 'min-h-11 px-4' : 'min-h-[52px] px-5';
   return (
@@ -36,11 +35,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-sheet py-2 active:opacity-70 ${size} ${ground} ${className}`}
       {...props}
     >
-      {busy ? (
-        <ActivityIndicator color={colors[tone]} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} tone={tone} />
-      )}
+      {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
       <Text variant={compact ? 'small' : 'body'} font="bold" tone={tone} className="shrink text-center">
         {label}
       </Text>

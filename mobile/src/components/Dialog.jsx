@@ -9,14 +9,13 @@ import { Text } from './Text';
  * Asks before an action. `confirm` holds its button's props. A toast would lie under the dialog, so a
  * failed call is shown by passing its `error`.
  */
-export function Dialog({ visible = true, title, message, error, confirm, cancelLabel, onCancel, children }) {
+export function Dialog({ title, message, error, confirm, cancelLabel, onCancel, children }) {
   const { t } = useTranslation();
   const cancel = () => {
     if (!confirm?.busy) onCancel();
   };
   return (
     <Modal
-      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@postlark/contract';
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useNow } from '../services/Clock/serverClock';
 import { useIsOnline } from '../services/Query/connectivity';
 import { useRefresh } from '../services/Query/useRefresh';
 import { useFormat } from '../utils/format';
-import { useColors } from '../utils/useColors';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /**
@@ -17,7 +17,6 @@ import { Text } from './Text';
 export function LastUpdated({ at, onRefresh }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const { refreshing, refresh } = useRefresh(onRefresh);
   // So that the date appears once midnight has passed.
@@ -39,11 +38,7 @@ export function LastUpdated({ at, onRefresh }) {
       </Text>
       {isOnline && (
         <View className="w-5 items-center">
-          {refreshing ? (
-            <ActivityIndicator color={colors.muted} aria-hidden />
-          ) : (
-            <Icon name="refresh" size={15} tone="muted" />
-          )}
+          {refreshing ? <Spinner tone="muted" /> : <Icon name="refresh" size={15} tone="muted" />}
         </View>
       )}
     </Pressable>

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PullToRefresh } from './PullToRefresh';
@@ -16,6 +17,8 @@ import { PullToRefresh } from './PullToRefresh';
 export function Screen({ header, overlap = false, scroll = true, onRefresh, footer, children }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const scrollView = useRef(null);
+  useScrollToTop(scrollView);
 
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: hasTabBar ? 0 : insets.bottom }}>
@@ -25,6 +28,7 @@ export function Screen({ header, overlap = false, scroll = true, onRefresh, foot
         </View>
         {scroll ? (
           <ScrollView
+            ref={scrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`grow gap-3 px-4 pb-4 ${overlap ? '' : 'pt-4'}`}
             // Raised, or the green behind the first card would cover the spinner on iOS.

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** The compact title of a screen that was opened from another. `action` is an icon button. */
-export function StackHeader({ title, back = true, action }) {
+/** The compact title of a screen that was opened from another. */
+export function StackHeader({ title, back = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -23,7 +23,7 @@ export function StackHeader({ title, back = true, action }) {
       <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-center">
         {title}
       </Text>
-      <View className="w-11">{action}</View>
+      <View className="w-11" />
     </View>
   );
 }

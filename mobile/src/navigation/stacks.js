@@ -3,9 +3,9 @@ import { UpgradeScreen } from '../screens/Account/UpgradeScreen';
 import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { AddDomainScreen } from '../screens/Domains/AddDomainScreen';
 import { DomainDetailScreen } from '../screens/Domains/DomainDetailScreen';
-import { SendDetailScreen } from '../screens/Sends/SendDetailScreen';
 import { KeyDetailScreen } from '../screens/Keys/KeyDetailScreen';
 import { NewKeyScreen } from '../screens/Keys/NewKeyScreen';
+import { SendDetailScreen } from '../screens/Sends/SendDetailScreen';
 import { MainTabs } from './MainTabs';
 
 // Each entry holds a `Stack.Screen`'s props. A stack opens on its first.

@@ -17,3 +17,6 @@ export const upgradeOffer = (account, hasStore) => ({
   canBuy: purchaseObstacle(account, hasStore) === null,
   whomToAsk: account.role === 'owner' ? account.supportEmail : account.verifiedAddress,
 });
+
+export const describeWhomToAsk = (address, t) =>
+  address ? t('common:sendMore.ask', { address }) : t('common:sendMore.askOperator');

@@ -1,13 +1,12 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { TINTS } from '../../constants/tones';
-import { useColors } from '../../utils/useColors';
 
 /** A card that does one thing. With `role="link"` it shows that it leaves the app. */
 export function ActionRow({ icon, tone = 'good', title, detail, role = 'button', busy, disabled, onPress }) {
-  const colors = useColors();
   const iconTone = disabled ? 'neutral' : tone;
   return (
     <Card
@@ -18,11 +17,7 @@ export function ActionRow({ icon, tone = 'good', title, detail, role = 'button',
       className="flex-row items-center gap-3"
     >
       <View className={`h-10 w-10 items-center justify-center rounded-xl ${TINTS[iconTone]}`}>
-        {busy ? (
-          <ActivityIndicator color={colors[iconTone]} aria-hidden />
-        ) : (
-          <Icon name={icon} tone={iconTone} />
-        )}
+        {busy ? <Spinner tone={iconTone} /> : <Icon name={icon} tone={iconTone} />}
       </View>
       <View className="flex-1">
         <Text font="bold" tone={disabled ? 'muted' : 'text'}>

@@ -56,9 +56,9 @@ export function CurrentPlanCard({ account, onUpgrade }) {
         </>
       )}
       {plansAbove(plan).length > 0 ? (
-        <Button icon="arrow-up-circle-outline" label={t('plan.upgrade')} onPress={onUpgrade} />
+        <Button icon="arrow-up-circle-outline" label={t('common:actions.upgrade')} onPress={onUpgrade} />
       ) : (
-        <Button variant="secondary" label={t('plan.seePlans')} onPress={onUpgrade} />
+        <Button variant="secondary" label={t('common:actions.seePlans')} onPress={onUpgrade} />
       )}
     </Card>
   );

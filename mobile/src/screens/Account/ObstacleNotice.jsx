@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { describeWhomToAsk } from '../../features/Account/plans';
 import { useUpgradeOffer } from '../../services/Account/useUpgradeOffer';
 import { openLink } from '../../utils/openLink';
 
@@ -13,7 +14,7 @@ export function ObstacleNotice({ obstacle }) {
   return (
     <Banner
       title={t(`obstacle.${obstacle}`)}
-      message={whomToAsk ? t('obstacle.ask', { address: whomToAsk }) : t('obstacle.askOperator')}
+      message={describeWhomToAsk(whomToAsk, t)}
       onPress={whomToAsk && (() => openLink(mailLink(whomToAsk)))}
     />
   );

@@ -1,9 +1,10 @@
 import { PLANS } from '@postlark/contract';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { RadioCard, RadioMark } from '../../components/RadioCard';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../utils/format';
 
@@ -29,13 +30,7 @@ export function PlanOption({ plan, price, isCurrent, isChosen, disabled, onChoos
           )}
         </View>
         {isCurrent && <Badge tone="good" label={t('upgrade.current')} />}
-        {onChoose && (
-          <Icon
-            name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-            size={24}
-            tone={isChosen ? 'good' : 'outline'}
-          />
-        )}
+        {onChoose && <RadioMark selected={isChosen} />}
       </View>
       {UNLOCKS.map((unlock) => (
         <View key={unlock} className="flex-row gap-2">
@@ -50,14 +45,8 @@ export function PlanOption({ plan, price, isCurrent, isChosen, disabled, onChoos
 
   if (!onChoose) return <Card className="gap-1.5">{content}</Card>;
   return (
-    <Pressable
-      role="radio"
-      aria-checked={isChosen}
-      disabled={disabled}
-      onPress={onChoose}
-      className={`gap-1.5 rounded-card bg-card active:opacity-70 ${isChosen ? 'border-2 border-good p-[15px]' : 'border border-line p-4'}`}
-    >
+    <RadioCard selected={isChosen} disabled={disabled} onPress={onChoose} className="gap-1.5">
       {content}
-    </Pressable>
+    </RadioCard>
   );
 }

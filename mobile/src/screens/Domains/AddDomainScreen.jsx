@@ -7,18 +7,12 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { ROUTES } from '../../constants/routes';
+import { refusalOf } from '../../features/Domains/refusals';
 import { useAddDomain } from '../../services/Domains/domainQueries';
 import { useIsOnline } from '../../services/Query/connectivity';
 import { formResolver } from '../../utils/formResolver';
 import { DiscardQuestion } from './DiscardQuestion';
 import { SetupSteps } from './SetupSteps';
-
-/** The name has passed the shared rules, so the server can only object to whose it is, or to one more. */
-function refusalOf({ name, fields }) {
-  if (name === 'domain_exists') return 'add.exists';
-  if (name === 'validation_error') return fields.name ? 'add.reserved' : 'add.tooMany';
-  return null;
-}
 
 export function AddDomainScreen({ navigation }) {
   const { t } = useTranslation('domains');
@@ -35,7 +29,7 @@ export function AddDomainScreen({ navigation }) {
       onSuccess: ({ id }) => navigation.replace(ROUTES.DomainDetail, { id }),
       onError(error) {
         const refusal = refusalOf(error);
-        if (refusal) setError('name', { message: t(refusal) });
+        if (refusal) setError('name', { message: t(`add.${refusal}`) });
       },
     });
   });

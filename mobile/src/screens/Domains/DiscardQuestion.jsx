@@ -1,11 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
+import { LeaveDialog } from '../../components/LeaveDialog';
 
 /** Asks before going back would lose a typed name. */
 export function DiscardQuestion({ hasText }) {
-  const { t } = useTranslation('domains');
   const navigation = useNavigation();
   const [wayBack, setWayBack] = useState(null);
 
@@ -15,20 +13,12 @@ export function DiscardQuestion({ hasText }) {
     else setWayBack(action);
   });
 
-  function answer(isDiscarded) {
-    setWayBack(null);
-    if (isDiscarded) navigation.dispatch(wayBack);
-  }
-
+  if (!wayBack) return null;
   return (
-    wayBack && (
-      <Dialog
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirm={{ variant: 'dangerTint', label: t('discard.confirm'), onPress: () => answer(true) }}
-        cancelLabel={t('discard.stay')}
-        onCancel={() => answer(false)}
-      />
-    )
+    <LeaveDialog
+      question="domains:discard"
+      onLeave={() => navigation.dispatch(wayBack)}
+      onClose={() => setWayBack(null)}
+    />
   );
 }

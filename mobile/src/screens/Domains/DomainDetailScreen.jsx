@@ -5,11 +5,10 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { outstandingFirst } from '../../features/Domains/verification';
 import { useDomains, useRemoveDomain } from '../../services/Domains/domainQueries';
 import { CheckNowButton } from './CheckNowButton';
 import { DomainSummary } from './DomainSummary';
-import { RecordCard } from './RecordCard';
+import { RecordList } from './RecordList';
 import { RemoveDomain } from './RemoveDomain';
 
 export function DomainDetailScreen({ route }) {
@@ -32,9 +31,7 @@ export function DomainDetailScreen({ route }) {
           domain ? (
             <>
               <DomainSummary domain={domain} />
-              {outstandingFirst(domain.records).map((record) => (
-                <RecordCard key={record.purpose} record={record} />
-              ))}
+              <RecordList domain={domain} />
               <RemoveDomain name={domain.name} removal={removal} />
               <LastUpdated at={domains.dataUpdatedAt} onRefresh={domains.refetch} />
             </>

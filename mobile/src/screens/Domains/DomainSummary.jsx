@@ -17,43 +17,29 @@ export function DomainSummary({ domain }) {
   const condition = conditionOf(domain);
 
   return (
-    <>
-      <Card className="gap-2">
-        <View className="flex-row items-center gap-3">
-          <Text variant="heading" className="flex-1">
-            {t(`condition.${condition}.title`)}
-          </Text>
-          <VerificationBadge state={state} />
-        </View>
-        <Text variant="small" tone="muted">
-          {t(`condition.${condition}.advice`, { name })}
+    <Card className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <Text variant="heading" className="flex-1">
+          {t(`condition.${condition}.title`)}
         </Text>
-        <View className="mt-1 flex-row gap-1">
-          {records.map(({ purpose, status }) => (
-            <View key={purpose} className={`h-2 flex-1 rounded-full ${SEGMENTS[status]}`} />
-          ))}
-        </View>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="caption" font="bold">
-            {t('recordsFound', { found: verifiedCount(domain), total: records.length })}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {lastCheckedAt
-              ? t('check.last', { when: format.relative(lastCheckedAt, now) })
-              : t('check.never')}
-          </Text>
-        </View>
-      </Card>
-      <View className="gap-1 px-1 pt-2">
-        <Text font="bold" role="heading">
-          {t('detail.records')}
-        </Text>
-        {condition !== 'verified' && (
-          <Text variant="small" tone="muted">
-            {t('detail.hostHint')}
-          </Text>
-        )}
+        <VerificationBadge state={state} />
       </View>
-    </>
+      <Text variant="small" tone="muted">
+        {t(`condition.${condition}.advice`, { name })}
+      </Text>
+      <View className="mt-1 flex-row gap-1">
+        {records.map(({ purpose, status }) => (
+          <View key={purpose} className={`h-2 flex-1 rounded-full ${SEGMENTS[status]}`} />
+        ))}
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="caption" font="bold">
+          {t('recordsFound', { found: verifiedCount(domain), total: records.length })}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {lastCheckedAt ? t('check.last', { when: format.relative(lastCheckedAt, now) }) : t('check.never')}
+        </Text>
+      </View>
+    </Card>
   );
 }

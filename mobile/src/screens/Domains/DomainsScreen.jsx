@@ -52,7 +52,7 @@ export function DomainsScreen({ navigation }) {
               icon="globe-outline"
               title={t('empty.title')}
               message={t(isFree ? 'empty.free' : 'empty.paid')}
-              action={isFree && { label: t('empty.seePlans'), onPress: openUpgrade }}
+              action={isFree && { label: t('common:actions.seePlans'), onPress: openUpgrade }}
             />
           ) : (
             items.map((domain) => (

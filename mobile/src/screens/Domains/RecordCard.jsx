@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { CopyButton } from '../../components/CopyButton';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { copyToClipboard } from '../../utils/clipboard';
 import { VerificationBadge } from './VerificationBadge';
 
 // A DKIM key runs to 400 characters, which would push the other records off the screen.
@@ -29,13 +29,7 @@ function RecordPart({ record, part }) {
         </Text>
       </View>
       <View>
-        <IconButton
-          icon="copy-outline"
-          size={20}
-          tone="good"
-          label={t(`record.copy.${part}`, { purpose })}
-          onPress={() => copyToClipboard(text)}
-        />
+        <CopyButton text={text} label={t(`record.copy.${part}`, { purpose })} />
         {isLong && (
           <IconButton
             icon={isUnfolded ? 'chevron-up' : 'chevron-down'}

@@ -2,6 +2,7 @@ import { MAX_ACTIVE_KEYS } from '@postlark/contract';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { isKeyLimitError } from '../../features/Keys/keyRules';
 import { describeError } from '../../services/Api/describeError';
 import { useIsOnline } from '../../services/Query/connectivity';
 
@@ -11,14 +12,13 @@ function Failure({ error }) {
   if (error.name === 'key_name_taken') return null;
   if (error.name === 'not_unlocked')
     return <Banner announce icon="lock-closed" message={t('new.notUnlocked')} />;
-  const isAtLimit = error.name === 'validation_error' && Object.keys(error.fields).length === 0;
-  const message = isAtLimit ? t('new.atLimit', { max: MAX_ACTIVE_KEYS }) : describeError(error);
+  const message = isKeyLimitError(error) ? t('new.atLimit', { max: MAX_ACTIVE_KEYS }) : describeError(error);
   return <Banner announce tone="danger" message={message} />;
 }
 
 function submitLabel(unsettled) {
   if (!unsettled) return 'new.create';
-  return unsettled.key ? 'new.replace' : 'new.tryAgain';
+  return unsettled.key ? 'new.replace' : 'common:actions.tryAgain';
 }
 
 export function NewKeyActions({ creation, onSubmit }) {

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { ROUTES } from '../../constants/routes';
 import { showToast } from '../../utils/toast';
 
@@ -23,20 +23,12 @@ export function NewKeyExit({ creation, hasText }) {
     else if (gaveUp) navigation.goBack();
   }, [navigation, newKey, gaveUp]);
 
-  function leave() {
-    setHeldAction(null);
-    navigation.dispatch(heldAction);
-  }
-
   if (!heldAction) return null;
-  const question = unsettled ? 'leave.unsettled' : 'leave.unsent';
   return (
-    <Dialog
-      title={t(`${question}.title`)}
-      message={t(`${question}.message`)}
-      confirm={{ variant: 'dangerTint', label: t(`${question}.confirm`), onPress: leave }}
-      cancelLabel={t('leave.stay')}
-      onCancel={() => setHeldAction(null)}
+    <LeaveDialog
+      question={unsettled ? 'keys:leave.unsettled' : 'keys:leave.unsent'}
+      onLeave={() => navigation.dispatch(heldAction)}
+      onClose={() => setHeldAction(null)}
     />
   );
 }

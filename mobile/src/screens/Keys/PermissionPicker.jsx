@@ -1,22 +1,17 @@
 import { KEY_PERMISSIONS } from '@postlark/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { RadioCard, RadioMark } from '../../components/RadioCard';
 import { Text } from '../../components/Text';
 
 const ICONS = { sending: 'paper-plane-outline', full: 'shield-checkmark-outline' };
 
 function Choice({ permission, selected, ...props }) {
   const { t } = useTranslation('keys');
-  const edge = selected ? 'border-2 border-good p-[15px]' : 'border border-line p-4';
   return (
-    <Pressable
-      role="radio"
-      aria-checked={selected}
-      className={`flex-row items-center gap-3 rounded-card bg-card active:opacity-70 ${edge}`}
-      {...props}
-    >
+    <RadioCard selected={selected} className="flex-row items-center gap-3" {...props}>
       <View
         className={`h-10 w-10 items-center justify-center rounded-full ${selected ? 'bg-good-tint' : 'bg-page'}`}
       >
@@ -28,12 +23,8 @@ function Choice({ permission, selected, ...props }) {
           {t(`permissionHint.${permission}`)}
         </Text>
       </View>
-      <Icon
-        name={selected ? 'radio-button-on' : 'radio-button-off'}
-        size={24}
-        tone={selected ? 'good' : 'outline'}
-      />
-    </Pressable>
+      <RadioMark selected={selected} />
+    </RadioCard>
   );
 }
 

@@ -1,14 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { Dialog } from '../../components/Dialog';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { ROUTES } from '../../constants/routes';
 import { dropSecret, useHoldsSecret } from '../../services/Keys/heldSecret';
 
 /** Keeps the reveal open while the secret is held, asks on any Back, and leaves once the secret is dropped. */
 export function RevealExit({ isSignedIn }) {
-  const { t } = useTranslation('keys');
   const navigation = useNavigation();
   const holdsSecret = useHoldsSecret();
   const [isAsking, setAsking] = useState(false);
@@ -35,13 +33,5 @@ export function RevealExit({ isSignedIn }) {
   useEffect(() => dropSecret, []);
 
   if (!isAsking || !holdsSecret) return null;
-  return (
-    <Dialog
-      title={t('reveal.back.title')}
-      message={t('reveal.back.message')}
-      confirm={{ variant: 'dangerTint', label: t('reveal.back.confirm'), onPress: dropSecret }}
-      cancelLabel={t('reveal.back.stay')}
-      onCancel={() => setAsking(false)}
-    />
-  );
+  return <LeaveDialog question="keys:reveal.back" onLeave={dropSecret} onClose={() => setAsking(false)} />;
 }

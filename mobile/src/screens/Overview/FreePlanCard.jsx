@@ -4,7 +4,7 @@ import { ROUTES } from '../../constants/routes';
 import { endOf } from '../../features/Overview/periods';
 import { periodAround } from '../../features/Sends/periods';
 import { toServerTime } from '../../services/Clock/serverClock';
-import { FactList } from './FactList';
+import { NoticeList } from './NoticeList';
 import { useWording } from './useWording';
 
 /** `updatedAt` is when the account was fetched, which fixes the day of its `testTodayUsed`. */
@@ -16,7 +16,7 @@ export function FreePlanCard({ account, updatedAt }) {
   const day = periodAround('day', toServerTime(updatedAt));
   const mustWait = used >= perDay && testTotalUsed < total && !isOver(day);
 
-  const facts = [
+  const notices = [
     {
       icon: 'today-outline',
       tone: mustWait ? 'warning' : 'muted',
@@ -34,5 +34,5 @@ export function FreePlanCard({ account, updatedAt }) {
       onPress: () => navigation.navigate(ROUTES.Upgrade),
     },
   ];
-  return <FactList facts={facts} />;
+  return <NoticeList notices={notices} />;
 }

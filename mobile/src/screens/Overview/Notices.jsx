@@ -1,5 +1,5 @@
 import { Banner } from '../../components/Banner';
-import { FactList } from './FactList';
+import { NoticeList } from './NoticeList';
 import { useNotices } from './useNotices';
 
 /** Only the gravest notice is a banner, so that several at once still read in order. */
@@ -8,7 +8,7 @@ export function Notices(counts) {
   return (
     <>
       {gravest && <Banner {...gravest} />}
-      {others.length > 0 && <FactList facts={others} />}
+      {others.length > 0 && <NoticeList notices={others} />}
     </>
   );
 }

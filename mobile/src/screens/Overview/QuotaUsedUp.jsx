@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { ROUTES } from '../../constants/routes';
+import { describeWhomToAsk } from '../../features/Account/plans';
 import { useUpgradeOffer } from '../../services/Account/useUpgradeOffer';
 
 export function QuotaUsedUp({ title, message }) {
-  const { t } = useTranslation('overview');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { canBuy, whomToAsk } = useUpgradeOffer();
   return (
@@ -19,13 +20,13 @@ export function QuotaUsedUp({ title, message }) {
       {canBuy ? (
         <Button
           compact
-          label={t('upgrade')}
+          label={t('actions.upgrade')}
           className="mt-2"
           onPress={() => navigation.navigate(ROUTES.Upgrade)}
         />
       ) : (
         <Text selectable variant="small" tone="muted">
-          {whomToAsk ? t('quota.ask', { address: whomToAsk }) : t('quota.askOperator')}
+          {describeWhomToAsk(whomToAsk, t)}
         </Text>
       )}
     </View>

@@ -1,13 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Skeleton } from '../../components/Skeleton';
+import { Loading, Skeleton } from '../../components/Skeleton';
 import { RATED_STATUSES } from '../../features/Overview/rates';
-
-function Loading(props) {
-  const { t } = useTranslation();
-  return <View accessible role="progressbar" aria-label={t('loading')} {...props} />;
-}
 
 function FigureSkeleton({ figure }) {
   return (

@@ -33,7 +33,7 @@ function StatusCount({ stats, status, layout }) {
       className={`${shape.card} ${layout.stacked ? '' : 'flex-1'}`}
     >
       <Text variant="small" font="bold" tone={SEND_STATUS_TONES[status]}>
-        {t(`status.${status}`)}
+        {t(`common:statusGroup.${status}`)}
       </Text>
       <View className={shape.figures}>
         <Text variant={isTile ? layout.variant : 'body'} font="extrabold">
