@@ -1,39 +1,33 @@
 import { outcome } from '../support/api-caller.js';
 import { expect, test } from './fixtures.js';
 
-const stored = (page) => page.evaluate(() => ({ ...localStorage }));
-
 test('Account shows the plan and the version, and links to deletion', async ({ app, page, world }) => {
   await app.signIn(await world.createAccount({ plan: 'paid_tier_2', quota: null }));
   await app.openTab('Account');
-  await expect(page.getByRole('heading', { name: 'Growth' })).toBeVisible();
+  await expect(app.heading('Growth')).toBeVisible();
   await expect(page.getByText(/^Emails a month\s*Unlimited$/)).toBeVisible();
   await expect(page.getByText(/^Postlark \d+\.\d+\.\d+$/)).toBeVisible();
   await page.getByRole('link', { name: 'Delete account' }).click();
   await expect(page).toHaveURL(`${world.url}/delete-account`);
 });
 
-test('signing out offline wipes the device, and ends the token on reconnecting', async ({
-  app,
-  page,
-  world,
-}) => {
+test('signing out offline wipes the device, and ends the token on reconnecting', async ({ app, world }) => {
   await app.signIn(await world.createAccount());
-  const { accessToken } = await page.evaluate(() => globalThis.postlarkDev.services.tokenStore.load());
+  const { accessToken } = await app.session();
   const tokenState = () => outcome(world.as(accessToken).get('/account'));
   await app.openTab('Account');
-  await expect(page.getByRole('heading', { name: 'Free', exact: true })).toBeVisible();
+  await expect(app.heading('Free')).toBeVisible();
 
   await app.goOffline();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect.poll(() => stored(page)).toEqual({ 'dev/tokens-to-end': JSON.stringify([accessToken]) });
+  await app.button('Sign out').click();
+  await expect.poll(app.stored).toEqual({ 'dev/tokens-to-end': JSON.stringify([accessToken]) });
   await app.restart();
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(app.heading('Sign in')).toBeVisible();
   expect(await tokenState()).toBe('200');
 
   await app.goOnline();
   await expect.poll(tokenState).toBe('401 invalid_token');
-  await expect.poll(() => stored(page)).toEqual({});
+  await expect.poll(app.stored).toEqual({});
 });
 
 test('a second user sees nothing of the first', async ({ app, page, world }) => {
@@ -50,7 +44,7 @@ test('a second user sees nothing of the first', async ({ app, page, world }) => 
     await app.openTab(tab);
     await expect(page.locator('body')).toContainText(trace);
   }
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await app.button('Sign out').click();
 
   // With no read answered, whatever was left behind would stay in view.
   await page.route(`${world.url}/**`, (route) => route.request().method() === 'GET' || route.continue());
@@ -59,6 +53,6 @@ test('a second user sees nothing of the first', async ({ app, page, world }) => 
   for (const tab of Object.keys(traces)) await app.openTab(tab);
   await expect(page.locator('body')).toContainText(second.email);
 
-  const onDevice = (await page.content()) + JSON.stringify(await stored(page));
+  const onDevice = (await page.content()) + JSON.stringify(await app.stored());
   for (const trace of [...Object.values(traces), first.userId]) expect(onDevice).not.toContain(trace);
 });

@@ -27,24 +27,14 @@ test('uncaught errors are reported without passwords, keys, tokens or addresses'
 
 test('a screen that crashes is reported, and leads back to the app', async ({ app, page, world }) => {
   await app.signIn(await world.createAccount());
-  await page.evaluate(() => {
-    // React cannot draw an object, and its error quotes the object's keys.
-    const name = { 'ops@example.com': 1 };
-    const { api } = globalThis.postlarkDev.services;
-    const { listDomains } = api;
-    api.listDomains = async () => {
-      api.listDomains = listDomains;
-      return { items: [{ id: '1', name, state: 'pending', records: [] }] };
-    };
-  });
-  await app.openTab('Domains');
-  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await app.crashScreen('ops@example.com');
+  await expect(app.heading('Something went wrong')).toBeVisible();
   const reports = await reportsOf(page);
   expect(reports).toEqual([expect.objectContaining({ message: expect.stringContaining('[removed]') })]);
   expect(JSON.stringify(reports)).not.toContain('example.com');
 
-  await page.getByRole('button', { name: 'Back to Postlark' }).click();
-  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await app.button('Back to Postlark').click();
+  await expect(app.heading('Overview')).toBeVisible();
   await app.openTab('Domains');
   await expect(page.getByText('Send from your own domain', { exact: true })).toBeVisible();
 });

@@ -6,16 +6,16 @@ test.beforeEach(async ({ world }) => {
   account = await world.createAccount({ plan: 'paid_tier_1' });
 });
 
-async function findDomain({ app, page }) {
+async function findDomain(app) {
   await app.openTab('Domains');
-  const row = page.getByRole('button', { name: account.domain });
+  const row = app.buttonWith(account.domain);
   await expect(row).toBeVisible();
   return row;
 }
 
 test('a corrupt cache is passed over, and filled again', async ({ app, page }) => {
   await app.signIn(account);
-  await findDomain({ app, page });
+  await findDomain(app);
   await app.goOffline();
   await page.evaluate(() => {
     const spoil = [
@@ -30,7 +30,7 @@ test('a corrupt cache is passed over, and filled again', async ({ app, page }) =
   await app.restart();
   await expect(page.getByText('Not saved on this phone').first()).toBeVisible();
   await app.goOnline();
-  await findDomain({ app, page });
+  await findDomain(app);
 });
 
 test('a full store costs only the offline copy', async ({ app, page }) => {
@@ -45,25 +45,25 @@ test('a full store costs only the offline copy', async ({ app, page }) => {
     }
   });
   await app.signIn(account);
-  await findDomain({ app, page });
+  await findDomain(app);
   await expect(page.getByRole('alert')).toHaveCount(0);
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['filler']);
+  expect(Object.keys(await app.stored())).toEqual(['filler']);
 });
 
 test('a captive portal’s page, sent as a success, is not taken for one', async ({ app, page, world }) => {
   await app.signIn(account);
-  await (await findDomain({ app, page })).click();
+  await (await findDomain(app)).click();
   await page.route(`${world.url}/**`, (route) =>
     route.fulfill({ contentType: 'text/html', body: '<h1>Wi-Fi</h1>' }),
   );
-  await page.getByRole('button', { name: 'Remove domain' }).click();
+  await app.button('Remove domain').click();
   const dialog = page.getByRole('dialog');
   await dialog.getByRole('textbox').fill(account.domain);
   await dialog.getByRole('button', { name: 'Remove domain' }).click();
   await expect(dialog.getByRole('alert')).toContainText('This network may need you to sign in');
 
   await app.restart();
-  await findDomain({ app, page });
+  await findDomain(app);
 });
 
 for (const days of [-400, 400]) {
@@ -73,9 +73,9 @@ for (const days of [-400, 400]) {
   }) => {
     await page.clock.setSystemTime(Date.now() + days * DAY_MS);
     await app.signIn(account);
-    await (await findDomain({ app, page })).click();
-    await page.getByRole('button', { name: 'Check now' }).click();
-    await expect(page.getByRole('button', { name: /^Check again in [45]\d s$/ })).toBeVisible();
+    await (await findDomain(app)).click();
+    await app.button('Check now').click();
+    await expect(app.button(/^Check again in [45]\d s$/)).toBeVisible();
     await expect(page.getByText('Checked just now')).toBeVisible();
   });
 }

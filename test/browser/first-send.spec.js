@@ -12,7 +12,7 @@ test('sign in, create a key, send with curl and the resend client, and see both 
   world.clock.set('2027-01-20T12:00:00Z');
   const account = await keys.open({ plan: 'paid_tier_1' });
   const secret = await keys.reveal('first key');
-  await keys.button('Copy command').click();
+  await app.button('Copy command').click();
   await expect(page.getByText('Copied')).toBeVisible();
   const command = await app.clipboard();
   await keys.finish();
@@ -25,12 +25,11 @@ test('sign in, create a key, send with curl and the resend client, and see both 
 
   await app.openTab('Overview');
   for (const count of ['Sent today 2', 'Sent this month 2', 'Delivered 1 50.0%', 'Bounced 1 50.0%']) {
-    await expect(keys.button(count)).toBeVisible();
+    await expect(app.button(count)).toBeVisible();
   }
 
   await app.openTab('Sends');
-  const row = (recipient) => page.getByRole('button').filter({ hasText: recipient });
-  await expect(row(account.email)).toContainText('Hello from Postlark');
-  await expect(row(account.email)).toContainText('Delivered');
-  await expect(row('bounce@example.org')).toContainText('Bounced');
+  await expect(app.buttonWith(account.email)).toContainText('Hello from Postlark');
+  await expect(app.buttonWith(account.email)).toContainText('Delivered');
+  await expect(app.buttonWith('bounce@example.org')).toContainText('Bounced');
 });

@@ -20,10 +20,8 @@ export async function runCommand(shell, command, secret) {
 }
 
 function driveKeys(page, app, world) {
-  const button = (name) => page.getByRole('button', { name, exact: true });
   const keys = {
-    button,
-    row: (name) => page.getByRole('button', { name: new RegExp(`^${name} sk_live_`) }),
+    row: (name) => app.button(new RegExp(`^${name} sk_live_`)),
     nameField: page.getByRole('textbox', { name: 'Name' }),
     secret: page.getByText(WHOLE_SECRET),
     tick: page.getByRole('checkbox', { name: 'I have stored this key' }),
@@ -37,12 +35,12 @@ function driveKeys(page, app, world) {
       return account;
     },
     async fillForm(name = 'ci-deploy') {
-      await button('New key').click();
+      await app.button('New key').click();
       await keys.nameField.fill(name);
     },
     async submitForm(name) {
       await keys.fillForm(name);
-      await button('Create key').click();
+      await app.button('Create key').click();
     },
     async reveal(name) {
       await keys.submitForm(name);
@@ -50,7 +48,7 @@ function driveKeys(page, app, world) {
     },
     async finish() {
       await keys.tick.click();
-      await button('Done').click();
+      await app.button('Done').click();
     },
 
     /** Hands the next such call to `handle`, as a Playwright route. */

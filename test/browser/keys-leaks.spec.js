@@ -4,12 +4,17 @@ import { appInternals } from './app-internals.js';
 import { expect, test } from './keys-driver.js';
 import { watchForLeaks } from './leak-search.js';
 
-test('a secret is only ever on the screen, and after Done it is nowhere', async ({ keys, page, world }) => {
+test('a secret is only ever on the screen, and after Done it is nowhere', async ({
+  app,
+  keys,
+  page,
+  world,
+}) => {
   const account = await keys.open();
   const placesHolding = await watchForLeaks(page, world);
   const secret = await keys.reveal();
   const pastThePrefix = secret.slice(12);
-  await keys.button('Copy key').click();
+  await app.button('Copy key').click();
   await world.as(secret).post('/emails', account.mail(), { 'Idempotency-Key': randomUUID() });
   await world.as(secret).get('/keys');
   // A notice for each of the account's two keys, and the test mail.

@@ -7,6 +7,7 @@ async function expectOnlyRevealed(keys, account, name) {
 }
 
 test('after a lost answer, "Replace it" leaves one key, though its own answers are lost too', async ({
+  app,
   keys,
   page,
 }) => {
@@ -14,16 +15,16 @@ test('after a lost answer, "Replace it" leaves one key, though its own answers a
   await keys.loseAnswer('POST', '/keys');
   await keys.submitForm();
   await expect(page.getByRole('alert')).toContainText('“ci-deploy” may have been created');
-  await keys.button('Try again').click();
+  await app.button('Try again').click();
   await expect(page.getByRole('alert')).toContainText('The key was made, but its secret never arrived');
 
   await keys.loseAnswer('DELETE', '/keys/*');
-  await keys.button('Replace it').click();
+  await app.button('Replace it').click();
   await expect(page.getByText('No connection')).toBeVisible();
   await keys.loseAnswer('POST', '/keys');
-  await keys.button('Replace it').click();
-  await keys.button('Try again').click();
-  await keys.button('Replace it').click();
+  await app.button('Replace it').click();
+  await app.button('Try again').click();
+  await app.button('Replace it').click();
 
   await expectOnlyRevealed(keys, account, 'ci-deploy');
   const [first, second, third] = new Set(keys.posts);
@@ -31,6 +32,7 @@ test('after a lost answer, "Replace it" leaves one key, though its own answers a
 });
 
 test('an edited form takes a new Idempotency-Key, and the earlier try is not left behind', async ({
+  app,
   keys,
   page,
 }) => {
@@ -41,14 +43,14 @@ test('an edited form takes a new Idempotency-Key, and the earlier try is not lef
 
   await keys.loseAnswer('POST', '/keys');
   await keys.nameField.fill('never-answered');
-  await keys.button('Try again').click();
+  await app.button('Try again').click();
   await expect(page.getByText('“never-answered” may have been created')).toBeVisible();
   expect(new Set(keys.posts).size).toBe(2);
 
   await keys.nameField.fill('ci-deploy');
-  await keys.button('Try again').click();
+  await app.button('Try again').click();
   await expect(page.getByText('Replacing it revokes “never-answered”')).toBeVisible();
-  await keys.button('Replace it').click();
+  await app.button('Replace it').click();
   await expectOnlyRevealed(keys, account, 'ci-deploy');
 });
 
@@ -58,19 +60,19 @@ test('Back waits for a request, and a time-out is remembered past a restart', as
   await keys.onNext('POST', '/keys', (route) => route.fetch());
   await keys.submitForm();
   await expect.poll(() => newKeys(account)).toHaveLength(1);
-  await keys.button('Back').click();
+  await app.button('Back').click();
   await expect(page.getByRole('alert')).toContainText('waiting for the server');
 
   await page.clock.fastForward(15_000);
-  await expect(keys.button('Try again')).toBeVisible();
-  await keys.button('Back').click();
-  await keys.button('Leave for now').click();
+  await expect(app.button('Try again')).toBeVisible();
+  await app.button('Back').click();
+  await app.button('Leave for now').click();
   await app.restart();
   await app.openTab('Keys');
   await expect(keys.row('ci-deploy')).toContainText('Secret never arrived');
 
-  await page.getByRole('button', { name: '“ci-deploy” is unfinished' }).click();
-  await keys.button('Cancel this key').click();
+  await app.button('“ci-deploy” is unfinished').click();
+  await app.button('Cancel this key').click();
   await expect(keys.row('ci-deploy')).toContainText('Revoked');
   await expect(page.getByText('is unfinished')).toHaveCount(0);
   expect(await newKeys(account)).toEqual([]);
@@ -84,10 +86,10 @@ test('an app that is closed during the request takes it up again', async ({ app,
   await app.restart();
 
   await app.openTab('Keys');
-  await keys.button('New key').click();
+  await app.button('New key').click();
   await expect(keys.nameField).toHaveValue('ci-deploy');
   expect(keys.posts).toHaveLength(1);
-  await keys.button('Try again').click();
-  await keys.button('Replace it').click();
+  await app.button('Try again').click();
+  await app.button('Replace it').click();
   await expectOnlyRevealed(keys, account, 'ci-deploy');
 });

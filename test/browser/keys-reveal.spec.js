@@ -1,15 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { HOUR_MS } from '@postlark/contract';
-import { appInternals } from './app-internals.js';
 import { expect, runCommand, test } from './keys-driver.js';
 
 const SHELLS = ['sh', ...['bash', 'zsh'].filter((shell) => !spawnSync(shell, ['-c', ':']).error)];
-
-const setVisibility = (page, state) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
-  }, state);
 
 test('the command works as copied, and the user is told that it replaced the key', async ({
   app,
@@ -22,7 +15,7 @@ test('the command works as copied, and the user is told that it replaced the key
   const secret = await keys.reveal();
   const warning = page.getByText('The clipboard no longer holds the key');
 
-  await keys.button('Copy command').click();
+  await app.button('Copy command').click();
   await expect(page.getByText('Copied')).toBeVisible();
   await expect(warning).toBeHidden();
   const command = await app.clipboard();
@@ -32,15 +25,16 @@ test('the command works as copied, and the user is told that it replaced the key
     (await world.mailTo(email)).filter(({ subject }) => subject === 'Hello from Postlark');
   await expect.poll(testMails).toHaveLength(SHELLS.length);
 
-  await keys.button('Copy key').click();
+  await app.button('Copy key').click();
   await expect.poll(app.clipboard).toBe(secret);
-  await keys.button('Copy command').click();
+  await app.button('Copy command').click();
   await expect(warning).toBeVisible();
-  await keys.button('Copy key').click();
+  await app.button('Copy key').click();
   await expect(warning).toBeHidden();
 });
 
 test('a failed copy says so, and the whole secret can be selected on a small phone', async ({
+  app,
   keys,
   page,
 }) => {
@@ -53,7 +47,7 @@ test('a failed copy says so, and the whole secret can be selected on a small pho
       throw new Error('Not allowed');
     };
   });
-  await keys.button('Copy key').click();
+  await app.button('Copy key').click();
   await expect(page.getByText('Could not copy')).toBeVisible();
   await expect(page.getByText('Copied')).toHaveCount(0);
 
@@ -64,6 +58,7 @@ test('a failed copy says so, and the whole secret can be selected on a small pho
 });
 
 test('the secret is drawn only under the screen guard and in front, and Back asks first', async ({
+  app,
   keys,
   page,
 }) => {
@@ -80,24 +75,22 @@ test('the secret is drawn only under the screen guard and in front, and Back ask
   await guard.evaluate(({ letRise }) => letRise());
   const secret = await keys.secret.textContent();
 
-  await setVisibility(page, 'hidden');
+  await app.toBackground();
   await expect(keys.secret).toHaveCount(0);
-  await setVisibility(page, 'visible');
+  await app.toForeground();
   await expect(keys.secret).toHaveText(secret);
 
-  const internals = await appInternals(page);
-  const goBack = () => internals.evaluate(({ navigation }) => navigation.goBack());
-  await goBack();
-  await keys.button('Not yet').click();
+  await app.systemBack();
+  await app.button('Not yet').click();
   await expect(keys.secret).toHaveText(secret);
   expect(await guard.evaluate(({ isRaised }) => isRaised)).toBe(true);
-  await goBack();
-  await keys.button('Yes, I have stored it').click();
+  await app.systemBack();
+  await app.button('Yes, I have stored it').click();
   await expect(keys.row('ci-deploy')).toBeVisible();
   await expect.poll(() => guard.evaluate(({ isRaised }) => isRaised)).toBe(false);
 
-  await goBack();
-  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await app.systemBack();
+  await expect(app.heading('Overview')).toBeVisible();
   await expect(keys.secret).toHaveCount(0);
 });
 
@@ -114,21 +107,21 @@ test('nothing is requested during the reveal, not even a probe that was due', as
   const probe = page.waitForResponse(`${world.url}/health`);
   await keys.submitForm();
   await probe;
-  await keys.button('Try again').click();
+  await app.button('Try again').click();
   await expect(keys.secret).toBeVisible();
 
   const requests = [];
   page.on('request', (request) => request.url().startsWith(world.url) && requests.push(request.url()));
   await page.clock.fastForward(HOUR_MS);
-  await setVisibility(page, 'hidden');
-  await setVisibility(page, 'visible');
+  await app.toBackground();
+  await app.toForeground();
   await app.goOffline();
   await app.goOnline();
   await page.clock.fastForward(HOUR_MS);
   await keys.tick.click();
   expect(requests).toEqual([]);
 
-  await keys.button('Done').click();
+  await app.button('Done').click();
   await expect.poll(() => requests).toContain(`${world.url}/keys`);
 });
 
@@ -142,22 +135,22 @@ test('a late 401 clears the session at once, and Sign-in follows Done', async ({
   let slowCall;
   await keys.onNext('POST', '/domains/*/check', (route) => (slowCall = route));
   await app.openTab('Domains');
-  await page.getByRole('button', { name: account.domain }).click();
-  await keys.button('Check now').click();
-  await keys.button('Back').click();
+  await app.buttonWith(account.domain).click();
+  await app.button('Check now').click();
+  await app.button('Back').click();
   await app.openTab('Keys');
   const secret = await keys.reveal();
 
   await world.query(`UPDATE sessions SET expires_at = 'epoch' WHERE user_id = $1`, [account.userId]);
   await slowCall.continue();
   await expect(page.getByText('Your session has ended, but this key works')).toBeVisible();
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect.poll(app.stored).toEqual({});
   await expect(keys.secret).toHaveText(secret);
-  await expect(keys.button('Copy command')).toBeVisible();
+  await expect(app.button('Copy command')).toBeVisible();
 
   await keys.finish();
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(app.heading('Sign in')).toBeVisible();
   await app.submitSignIn(account);
-  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await expect(app.heading('Overview')).toBeVisible();
   await expect(keys.secret).toHaveCount(0);
 });

@@ -13,25 +13,26 @@ test('7. Keys list → create "ci-deploy" → the secret is shown once. After Do
   const account = await keys.open();
   await keys.fillForm('ci-deploy');
   await expect(page.getByRole('radio', { name: /^Sending only/ })).toBeChecked();
-  await keys.button('Create key').click();
+  await app.button('Create key').click();
 
   const secret = await keys.secret.textContent();
   await expect(page.getByText(/cannot be shown again.*screenshot/)).toBeVisible();
-  await keys.button('Copy key').click();
+  await app.button('Copy key').click();
   await expect(page.getByText('Copied')).toBeVisible();
   expect(await app.clipboard()).toBe(secret);
   expect((await world.as(secret).post('/emails', account.mail())).body).toHaveProperty('id');
 
-  await expect(keys.button('Done')).toBeDisabled();
+  await expect(app.button('Done')).toBeDisabled();
   await keys.finish();
   await expect(keys.row('ci-deploy')).toContainText(/Sending only.*Created \d+ \w+ \d{4}/);
   await keys.row('ci-deploy').click();
-  await expect(page.getByRole('heading', { name: 'API key' })).toBeVisible();
+  await expect(app.heading('API key')).toBeVisible();
   await expect(page.getByText(/sk_live_/).filter({ visible: true })).toHaveText(`${secret.slice(0, 12)}…`);
   expect(await page.content()).not.toContain(secret.slice(0, 13));
 });
 
 test('8. Active key → revoke and confirm → the row is greyed out with a date, and an API call with that key returns 401', async ({
+  app,
   keys,
   page,
 }) => {
@@ -40,17 +41,17 @@ test('8. Active key → revoke and confirm → the row is greyed out with a date
   const grey = await colourOf(keys.row('production').getByText(/^Created/));
   await expect(name).not.toHaveCSS('color', grey);
 
-  await keys.button('Actions for production').click();
-  await keys.button('Revoke').click();
+  await app.button('Actions for production').click();
+  await app.button('Revoke').click();
   await expect(page.getByRole('dialog')).toContainText(
     'fail immediately. Mail already accepted still goes out',
   );
   await expect(page.getByRole('dialog')).not.toContainText('last full-access key');
-  await keys.button('Revoke key').click();
+  await app.button('Revoke key').click();
 
   await expect(keys.row('production')).toContainText(/Revoked \d+ \w+ \d{4}/);
   await expect(name).toHaveCSS('color', grey);
-  await expect(keys.button('Actions for production')).toHaveCount(0);
+  await expect(app.button('Actions for production')).toHaveCount(0);
   expect(await outcome(account.send())).toBe('401 invalid_api_key');
 });
 
@@ -66,10 +67,10 @@ test('10. Airplane mode after one load → open Keys → cached list, offline ba
 
   await expect(keys.row('production')).toBeVisible();
   await expect(page.getByRole('alert').filter({ hasText: 'You’re offline' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Last updated .*\d\d:\d\d/ })).toBeVisible();
-  await expect(keys.button('New key')).toBeDisabled();
+  await expect(app.button(/^Last updated .*\d\d:\d\d/)).toBeVisible();
+  await expect(app.button('New key')).toBeDisabled();
   await keys.row('production').click();
-  await expect(keys.button('Revoke')).toBeDisabled();
+  await expect(app.button('Revoke')).toBeDisabled();
 });
 
 test('a swipe offers Revoke, which warns of the last full-access key and survives a lost answer', async ({
@@ -85,17 +86,18 @@ test('a swipe offers Revoke, which warns of the last full-access key and survive
   await page.mouse.down();
   await page.mouse.move(x + width * 0.4, y + height / 2, { steps: 8 });
   await page.mouse.up();
-  await keys.button('Revoke').click();
+  await app.button('Revoke').click();
   await expect(page.getByRole('dialog')).toContainText('This is your last full-access key');
 
   await keys.loseAnswer('DELETE', '/keys/*');
-  await keys.button('Revoke key').click();
+  await app.button('Revoke key').click();
   await expect(page.getByRole('dialog')).toContainText('No connection');
-  await keys.button('Revoke key').click();
+  await app.button('Revoke key').click();
   await expect(keys.row('dashboard')).toContainText('Revoked');
 });
 
 test('the name is checked as it is typed, and the server’s refusals are explained', async ({
+  app,
   keys,
   page,
 }) => {
@@ -107,23 +109,23 @@ test('the name is checked as it is typed, and the server’s refusals are explai
   await expect(page.getByText('10 / 50')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveText('An active key already has this name.');
   await keys.nameField.fill('   ');
-  await keys.button('Create key').click();
+  await app.button('Create key').click();
   await expect(page.getByRole('alert')).toHaveText('Give the key a name.');
   expect(keys.posts).toEqual([]);
 
   await account.createKey({ name: 'staging' });
   await keys.nameField.fill('Staging');
-  await keys.button('Create key').click();
+  await app.button('Create key').click();
   await expect(page.getByRole('alert')).toHaveText('An active key already has this name.');
 
   for (let active = 2; active < MAX_ACTIVE_KEYS; active += 1) await account.createKey();
   await keys.nameField.fill('one too many');
-  await keys.button('Create key').click();
+  await app.button('Create key').click();
   await expect(page.getByRole('alert')).toContainText('100 active keys. Revoke one first.');
 
-  await keys.button('Back').click();
-  await keys.button('Discard').click();
-  await expect(page.getByRole('heading', { name: 'Keys' })).toBeVisible();
+  await app.button('Back').click();
+  await app.button('Discard').click();
+  await expect(app.heading('Keys')).toBeVisible();
   await expect(page.getByText('is unfinished')).toHaveCount(0);
 });
 
@@ -143,16 +145,16 @@ test('a cancelled unlock and a spell offline make no key, and a double tap makes
   await setLockOpens(true);
 
   await app.goOffline();
-  await expect(keys.button('Create key')).toBeDisabled();
+  await expect(app.button('Create key')).toBeDisabled();
   await keys.nameField.press('Enter');
   await app.goOnline();
-  await expect(keys.button('Create key')).toBeEnabled();
+  await expect(app.button('Create key')).toBeEnabled();
   await expect(keys.nameField).toHaveValue('ci-deploy');
   await page.getByRole('radio', { name: /^Full access/ }).click();
   expect(keys.posts).toEqual([]);
 
   // Both in one task, so that the second comes before the button can be drawn as busy.
-  await keys.button('Create key').evaluate((button) => [button.click(), button.click()]);
+  await app.button('Create key').evaluate((button) => [button.click(), button.click()]);
   await keys.finish();
   expect(keys.posts).toHaveLength(1);
   expect(await newKeys(account)).toMatchObject([{ name: 'ci-deploy', permission: 'full' }]);

@@ -41,13 +41,7 @@ for (const [timezoneId, dayStart, reset] of [
   });
 }
 
-test('the counts refresh on request, on focus and on return to the foreground', async ({ app, page }) => {
-  const setVisibility = (value) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
-
+test('the counts refresh on request, on focus and on return to the foreground', async ({ app }) => {
   await account.send();
   await app.refresh();
   await expect(app.button(/^Sent today 19/)).toBeVisible();
@@ -57,9 +51,9 @@ test('the counts refresh on request, on focus and on return to the foreground', 
   await app.openTab('Overview');
   await expect(app.button(/^Sent today 20/)).toBeVisible();
 
-  await setVisibility('hidden');
+  await app.toBackground();
   await account.send();
-  await setVisibility('visible');
+  await app.toForeground();
   await expect(app.button(/^Sent today 21/)).toBeVisible();
 });
 

@@ -35,7 +35,7 @@ test('2. Free account with testTotalUsed 10 → open Overview → shows 10/10 an
   await expect(page.getByText('Test allowance used — upgrade to keep sending')).toBeVisible();
 
   await app.button('Upgrade').click();
-  await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
+  await expect(app.heading('Upgrade')).toBeVisible();
 });
 
 test('3. Paid account, sentMonth 8,500, quota 10,000 → open Overview → bar reads 85 % and is amber', async ({
@@ -76,7 +76,7 @@ test('a new free account is told how to start, and whom it can send to', async (
   await expect(app.button('Bounced 0 —')).toBeVisible();
 
   await app.button(/^Send to other recipients/).click();
-  await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
+  await expect(app.heading('Upgrade')).toBeVisible();
 });
 
 test('mail that waits, and requests that are refused, each get a notice', async ({ app, page, world }) => {
@@ -99,9 +99,7 @@ test('mail that waits, and requests that are refused, each get a notice', async 
 test('one failed request leaves the rest on the screen', async ({ app, page, world }) => {
   const account = await world.createAccount(PAID);
   await account.addHistory(3);
-  await page.route(`${world.url}/usage`, (route) =>
-    route.fulfill({ status: 500, json: { statusCode: 500, name: 'internal_error', message: 'Broken' } }),
-  );
+  await app.failCalls(`${world.url}/usage`);
   await app.signIn(account);
   await expect(page.getByText('This could not be loaded')).toBeVisible();
   await expect(app.button('Delivered 3 100.0%')).toBeVisible();

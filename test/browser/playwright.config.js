@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 // The tests run the server in their own process, from its source.
@@ -16,7 +17,9 @@ export default defineConfig({
   testMatch: '*.spec.js',
   globalSetup: './export-app.js',
   build: { external: ['**/server/**', '**/contract/**'] },
-  workers: 1,
+  fullyParallel: true,
+  // Each worker runs a browser, and a server with database connections of its own.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   timeout: 60_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),

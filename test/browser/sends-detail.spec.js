@@ -31,7 +31,7 @@ test('a send shows its facts, its cause and its key, and copies its message ID',
   ]) {
     await expect(shown(page, text)).toBeVisible();
   }
-  await sends.button('Copy message ID').click();
+  await app.button('Copy message ID').click();
   await expect(page.getByRole('alert')).toContainText('Copied');
   expect(await app.clipboard()).toBe(id);
 });
@@ -50,7 +50,7 @@ test('what a send’s detail learns shows in the list, also with no connection',
   await sends.rows.first().click();
   await expect(shown(page, /no bounce has come back/)).toBeVisible();
   await app.goOffline();
-  await sends.button('Back').click();
+  await app.button('Back').click();
   await expect(sends.rows).toHaveText([/^slow-1.*Queued/]);
   await sends.chip('All').click();
   await expect(sends.rows).toHaveText([/^slow-0.*Delivered/, /^slow-1.*Queued/]);

@@ -21,7 +21,6 @@ function driveSends({ app, page, world, account }) {
     rows,
     search: page.getByRole('searchbox'),
     chip: (label) => list.getByRole('radio', { name: label }),
-    button: (name) => page.getByRole('button', { name, exact: true }),
     row: (recipient) => rows.filter({ has: page.getByText(recipient, { exact: true }) }),
     scrollTop: () => list.evaluate((element) => element.scrollTop),
 
@@ -46,7 +45,7 @@ function driveSends({ app, page, world, account }) {
     },
 
     async choosePeriod(name) {
-      await page.getByRole('button', { name: 'Change the period' }).click();
+      await app.buttonWith('Change the period').click();
       await page.getByRole('dialog').getByRole('radio', { name }).click();
     },
 

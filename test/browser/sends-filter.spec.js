@@ -3,6 +3,7 @@ import { EMPTY_TEXT, expect, test } from './sends-driver.js';
 const DAY = 24 * 60;
 
 test('5. Sends list with mixed statuses → tap "bounced" → only bounced rows appear. An empty result shows the empty state', async ({
+  app,
   sends,
 }) => {
   await sends.addSends('paid', 3);
@@ -26,17 +27,18 @@ test('5. Sends list with mixed statuses → tap "bounced" → only bounced rows 
   await expect(sends.list.getByText(EMPTY_TEXT)).toBeVisible();
   await expect(sends.list.getByText('Filter: Complained')).toBeVisible();
   await expect(sends.rows).toHaveCount(0);
-  await sends.button('Clear filter').tap();
+  await app.button('Clear filter').tap();
   await expect(sends.rows).toHaveCount(6);
 });
 
 test('an account with no sends has no filter to clear, and a chip’s count keeps up with its rows', async ({
+  app,
   sends,
 }) => {
   await sends.open();
   await sends.chip('Failed').click();
   await expect(sends.list.getByText(EMPTY_TEXT)).toBeVisible();
-  await expect(sends.button('Clear filter')).toBeHidden();
+  await expect(app.button('Clear filter')).toBeHidden();
 
   await sends.addSends('paid', 2);
   await sends.chip('Delivered').click();
@@ -66,7 +68,7 @@ test('a late answer never puts its rows under another chip', async ({ page, send
   await expect(sends.rows).toHaveText([/^paid-0/]);
 });
 
-test('rows and counts follow the period', async ({ sends }) => {
+test('rows and counts follow the period', async ({ app, sends }) => {
   await sends.addSends('today', 1);
   await sends.addSends('march', 2, { minutesAgo: 3 * DAY });
   await sends.addSends('january', 3, { minutesAgo: 60 * DAY });
@@ -81,11 +83,11 @@ test('rows and counts follow the period', async ({ sends }) => {
   await sends.choosePeriod('Today (UTC)');
   await expectTotal(1);
   await sends.passMinutes(DAY);
-  await sends.button('Remove filter: 17 Mar (UTC)').click();
+  await app.button('Remove filter: 17 Mar (UTC)').click();
   await expectTotal(6);
 });
 
-test('causes are counted, narrow the list, and end with their status', async ({ page, sends }) => {
+test('causes are counted, narrow the list, and end with their status', async ({ app, page, sends }) => {
   await sends.addSends('gone', 5, { status: 'bounced', recipient: 'team@example.net' });
   await sends.addSends('full', 2, { status: 'bounced', reply: '552 5.2.2 Over quota' });
   for (const code of ['4.2.2', '4.3.0', '4.4.1', '4.6.0', '4.7.1']) {
@@ -103,11 +105,11 @@ test('causes are counted, narrow the list, and end with their status', async ({ 
   await sends.chip('Failed').click();
   await expect(sends.rows).toHaveCount(5);
   await expect(causes).toHaveCount(3);
-  await sends.button('Show all 5').click();
+  await app.button('Show all 5').click();
   await expect(causes).toHaveCount(5);
 });
 
-test('search takes what people paste, within the filter and then beyond it', async ({ sends }) => {
+test('search takes what people paste, within the filter and then beyond it', async ({ app, sends }) => {
   await sends.addSends('jo', 1, { recipient: 'jo@example.com' });
   await sends.addSends('sale', 1, { subject: 'Скидка 50%' });
   const [id] = await sends.addSends('gone', 1, { status: 'bounced' });
@@ -116,7 +118,7 @@ test('search takes what people paste, within the filter and then beyond it', asy
   await sends.chip('Bounced').click();
   await sends.search.fill(' Jo <JO@Example.com> ');
   await expect(sends.chip('Bounced')).toHaveText('Bounced');
-  await sends.button('Search all sends').click();
+  await app.button('Search all sends').click();
   await expect(sends.rows).toHaveText([/^jo@example\.com/]);
 
   for (const [text, row] of [
@@ -128,7 +130,7 @@ test('search takes what people paste, within the filter and then beyond it', asy
     await expect(sends.rows).toHaveText([row]);
   }
 
-  await sends.button('Clear search').click();
+  await app.button('Clear search').click();
   await expect(sends.chip('All 3')).toBeChecked();
   await expect(sends.rows).toHaveCount(3);
 });

@@ -4,7 +4,7 @@ const ONE_REFRESH = ['/sends/counts', '/sends?limit=50'];
 
 const mailboxes = (name, count) => Array.from({ length: count }, (_, index) => `${name}-${index}`);
 
-test('a refresh while scrolled costs one page and the counts, and moves no row', async ({ sends }) => {
+test('a refresh while scrolled costs one page and the counts, and moves no row', async ({ app, sends }) => {
   const [newestId] = await sends.addSends('old', 110);
   await sends.open();
   const row = sends.row('old-105@example.org');
@@ -14,28 +14,28 @@ test('a refresh while scrolled costs one page and the counts, and moves no row',
 
   await sends.record(newestId, { status: 'bounced', cause: 'mailbox_full' });
   await sends.passMinutes(1);
-  await expect(sends.button('Updated')).toBeVisible();
+  await expect(app.button('Updated')).toBeVisible();
   await expect(sends.chip('Bounced 1')).toBeInViewport();
   expect(sends.takeRequests()).toEqual(ONE_REFRESH);
 
   await sends.addSends('new', 3, { minutesAgo: 0 });
   await sends.passMinutes(1);
-  await expect(sends.button('3 new')).toBeVisible();
+  await expect(app.button('3 new')).toBeVisible();
   expect(await row.boundingBox()).toEqual(place);
 
-  await sends.button('3 new').tap();
+  await app.button('3 new').tap();
   await expect(sends.row('new-0@example.org')).toBeInViewport();
   await expect(sends.row('old-0@example.org')).toContainText('Bounced');
-  await expect(sends.button('3 new')).toBeHidden();
+  await expect(app.button('3 new')).toBeHidden();
 });
 
-test('more than a page of new sends opens no gap', async ({ sends }) => {
+test('more than a page of new sends opens no gap', async ({ app, sends }) => {
   await sends.addSends('old', 55);
   await sends.open();
   await sends.scrollTo(sends.row('old-54@example.org'));
   await sends.addSends('new', 70, { minutesAgo: 0 });
   await sends.passMinutes(1);
-  await sends.button('50+ new').click();
+  await app.button('50+ new').click();
   await expect(sends.row('new-15@example.org')).toBeAttached();
 
   const seen = await sends.scrollTo(sends.row('old-54@example.org'));
@@ -43,12 +43,7 @@ test('more than a page of new sends opens no gap', async ({ sends }) => {
   await expect(sends.list.getByText('125 sends in this list')).toBeVisible();
 });
 
-test('the refresh runs only while the list is in view and the app in front', async ({ app, page, sends }) => {
-  const setVisibility = (value) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
+test('the refresh runs only while the list is in view and the app in front', async ({ app, sends }) => {
   async function expectOneRefresh(total) {
     await expect(sends.rows).toHaveCount(total);
     await expect(sends.chip(`All ${total}`)).toBeVisible();
@@ -67,10 +62,10 @@ test('the refresh runs only while the list is in view and the app in front', asy
   await app.openTab('Sends');
   await expectOneRefresh(2);
 
-  await setVisibility('hidden');
+  await app.toBackground();
   await sends.passMinutes(5);
   await sends.addSends('third', 1);
-  await setVisibility('visible');
+  await app.toForeground();
   await expectOneRefresh(3);
   await expect(sends.row('first-0@example.org')).toContainText('11 min ago');
 });
@@ -89,13 +84,13 @@ test('the filter and the place survive a send and another tab, and a new filter 
 
   await row.click();
   await expect(page.getByText('production', { exact: true })).toBeVisible();
-  await sends.button('Back').click();
+  await app.button('Back').click();
   await expect.poll(() => row.boundingBox()).toEqual(place);
   await app.openTab('Domains');
   await expect(page.getByText(sends.account.domain)).toBeVisible();
   await sends.addSends('new', 1, { status: 'bounced', minutesAgo: 0 });
   await app.openTab('Sends');
-  await expect(sends.button('1 new')).toBeVisible();
+  await expect(app.button('1 new')).toBeVisible();
   await expect(sends.chip('Bounced 121')).toBeChecked();
   expect(await row.boundingBox()).toEqual(place);
 
@@ -108,7 +103,7 @@ test('the filter and the place survive a send and another tab, and a new filter 
   expect(sends.takeRequests()).toEqual(ONE_REFRESH);
 });
 
-test('a failed page keeps the rows above it and can be tried again', async ({ page, sends }) => {
+test('a failed page keeps the rows above it and can be tried again', async ({ app, page, sends }) => {
   await sends.addSends('old', 52);
   await sends.open();
   const json = { statusCode: 503, name: 'unavailable', message: 'Try again.' };
@@ -119,7 +114,7 @@ test('a failed page keeps the rows above it and can be tried again', async ({ pa
   await expect(sends.row('old-49@example.org')).toBeInViewport();
 
   await page.unrouteAll();
-  await sends.button('Retry').click();
+  await app.button('Retry').click();
   await expect(sends.row('old-51@example.org')).toBeVisible();
 });
 

@@ -1,21 +1,18 @@
 import { DAY_MS } from '@postlark/contract';
 import { expect, test } from './fixtures.js';
 
-const signInHeading = (page) => page.getByRole('heading', { name: 'Sign in' });
-const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
-
 test('wrong credentials are explained, and the form keeps its text', async ({ app, page, world }) => {
   const { email, password } = await world.createAccount();
   await app.open();
   await app.submitSignIn({ email, password: 'not the password' });
   await expect(page.getByRole('alert')).toContainText('Wrong email or password.');
 
-  await page.getByRole('button', { name: 'Show password' }).click();
+  await app.button('Show password').click();
   await expect(page.getByLabel('Password', { exact: true })).toHaveJSProperty('type', 'text');
   await expect(page.getByLabel('Password', { exact: true })).toHaveValue('not the password');
 
   await app.submitSignIn({ email: ` ${email.toUpperCase()} `, password });
-  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await expect(app.heading('Overview')).toBeVisible();
 });
 
 test('a locked account is explained', async ({ app, page, world }) => {
@@ -31,7 +28,7 @@ test('a locked account is explained', async ({ app, page, world }) => {
 test('signing in offline is explained, and works once back online', async ({ app, page, world }) => {
   const account = await world.createAccount();
   await app.open();
-  await expect(signInHeading(page)).toBeVisible();
+  await expect(app.heading('Sign in')).toBeVisible();
   await app.goOffline();
   await app.submitSignIn(account);
   await expect(page.getByRole('alert')).toContainText('No connection');
@@ -60,27 +57,27 @@ test('12. Expired token → any refresh → returns to Sign-in with no crash', a
   await world.query(`UPDATE sessions SET expires_at = 'epoch' WHERE user_id = $1`, [account.userId]);
 
   await app.refresh();
-  await expect(signInHeading(page)).toBeVisible();
+  await expect(app.heading('Sign in')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Your session has ended');
-  await expect.poll(() => storedKeys(page)).toEqual([]);
+  await expect.poll(app.stored).toEqual({});
 });
 
 test('a session survives a restart, whatever the device’s clock says', async ({ app, page, world }) => {
   await app.signIn(await world.createAccount());
   await page.clock.setSystemTime(Date.now() + 400 * DAY_MS);
   await app.restart();
-  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await expect(app.heading('Overview')).toBeVisible();
 });
 
 test('signing out ends the token and wipes the device', async ({ app, page, world }) => {
   await app.signIn(await world.createAccount());
-  const { accessToken } = await page.evaluate(() => globalThis.postlarkDev.services.tokenStore.load());
+  const { accessToken } = await app.session();
   await app.openTab('Account');
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await app.button('Sign out').click();
 
-  await expect(signInHeading(page)).toBeVisible();
+  await expect(app.heading('Sign in')).toBeVisible();
   await expect.poll(async () => (await world.as(accessToken).get('/account')).status).toBe(401);
-  await expect.poll(() => storedKeys(page)).toEqual([]);
+  await expect.poll(app.stored).toEqual({});
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
