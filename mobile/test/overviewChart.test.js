@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@postlark/contract';
 import { assert, constantFrom, integer, property } from 'fast-check';
-import { chartOf } from '../src/features/Overview/periods';
+import { chartOf } from '../src/features/Overview/chart';
 
 /** Stats as the server gives them at `now`. Their start is cut from the ISO text, which knows no time zone. */
 function statsAt(period, now) {

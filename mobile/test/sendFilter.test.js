@@ -1,6 +1,6 @@
 import { signedOut } from '../src/features/Auth/sessionSlice';
 import { leadingDomain } from '../src/features/Sends/leadingDomain';
-import { boundsOf, periodChoices } from '../src/features/Sends/periods';
+import { boundsOf, periodChoices } from '../src/features/Calendar/periods';
 import {
   causeChosen,
   filterReplaced,

@@ -14,7 +14,8 @@ async function inspect() {
   for (const element of document.body.querySelectorAll('*')) {
     const { left, right, width, height } = element.getBoundingClientRect();
     if (width * height === 0 || element.closest('[aria-hidden=true]')) continue;
-    const report = (fault) => faults.push(`${fault}: ${element.ariaLabel ?? element.textContent}`);
+    const report = (fault) =>
+      faults.push(`${fault}: ${element.ariaLabel || element.textContent || element.outerHTML}`);
 
     const isText = element.matches('div[dir]');
     const isCut = element.scrollWidth > element.clientWidth + 1;

@@ -114,7 +114,7 @@ test('a failed page keeps the rows above it and can be tried again', async ({ ap
   await expect(sends.row('old-49@example.org')).toBeInViewport();
 
   await page.unrouteAll();
-  await app.button('Retry').click();
+  await app.button('Try again').click();
   await expect(sends.row('old-51@example.org')).toBeVisible();
 });
 

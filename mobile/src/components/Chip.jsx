@@ -1,20 +1,27 @@
 import { Pressable } from 'react-native';
 import { Text } from './Text';
 
-/** One choice of several. Put the chips in a view with `role="radiogroup"`. */
-export function Chip({ label, selected, className = '', ...props }) {
-  const ground = selected ? 'border-text bg-text' : 'border-line bg-card';
+// A third of a small screen has no room for large text, and a count must never be cut short.
+const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.4 };
+
+/** One choice of several, with any `count` under its label. Put the chips in a view with `role="radiogroup"`. */
+export function Chip({ label, count, selected, className, ...props }) {
   const tone = selected ? 'card' : 'text';
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
-      className={`min-h-11 min-w-11 items-center justify-center rounded-sheet border px-3 py-1 active:opacity-70 ${ground} ${className}`}
+      className={`min-h-[46px] items-center justify-center rounded-sheet p-1 active:opacity-70 ${selected ? 'bg-text' : 'bg-card/60'} ${className}`}
       {...props}
     >
-      <Text variant="small" font="bold" tone={tone} className="text-center">
+      <Text variant={count ? 'caption' : 'small'} font="bold" tone={tone} {...FITTED}>
         {label}
       </Text>
+      {count && (
+        <Text variant="small" font="extrabold" tone={tone} {...FITTED}>
+          {count}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError } from '../services/Api/describeError';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -11,6 +12,7 @@ import { Text } from './Text';
  */
 export function Dialog({ title, message, error, confirm, cancelLabel, onCancel, children }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const cancel = () => {
     if (!confirm?.busy) onCancel();
   };
@@ -23,11 +25,11 @@ export function Dialog({ title, message, error, confirm, cancelLabel, onCancel, 
       aria-label={title}
       onRequestClose={cancel}
     >
-      <View className="flex-1 bg-scrim/60">
+      <View className="flex-1 bg-scrim/60" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow items-center justify-center px-5 py-16"
+            contentContainerClassName="grow items-center justify-center p-4"
           >
             <View className="w-full max-w-sm gap-4 rounded-sheet border border-line bg-card p-5">
               <Text variant="heading" role="heading">

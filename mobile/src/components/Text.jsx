@@ -31,7 +31,7 @@ export function Text({ variant = 'body', font, tone = 'text', className = '', ..
   const style = VARIANTS[variant];
   return (
     <NativeText
-      className={`${style.size} ${FONTS[font ?? style.font]} ${TONES[tone]} ${className}`}
+      className={`min-w-0 ${style.size} ${FONTS[font ?? style.font]} ${TONES[tone]} ${className}`}
       maxFontSizeMultiplier={style.maxScale ?? 2}
       {...props}
     />

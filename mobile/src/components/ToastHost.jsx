@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** It covers the header, so a tap meant for Back goes through. An error stays longer, and is swiped away instead. */
 function Notice({ message, tone, action, hide }) {
   const act = () => {
     hide();
@@ -13,14 +14,14 @@ function Notice({ message, tone, action, hide }) {
   return (
     <View
       role="alert"
-      className="mx-4 min-h-[52px] max-w-[92%] flex-row items-center rounded-sheet border border-outline bg-ink pl-4"
+      className={`min-h-14 w-[94%] max-w-md flex-row items-center rounded-card border border-outline bg-ink pl-4 ${tone === 'danger' ? '' : 'pointer-events-none'}`}
     >
       {tone === 'good' ? (
         <Icon name="checkmark-circle" tone="brand" />
       ) : (
         <Icon name="alert-circle" tone="amber" />
       )}
-      <Text variant="small" font="bold" tone="on-ink" className={`shrink py-3 pl-2 ${action ? '' : 'pr-5'}`}>
+      <Text variant="small" font="bold" tone="on-ink" className={`flex-1 py-3 pl-2 ${action ? '' : 'pr-5'}`}>
         {message}
       </Text>
       {action && <Button compact variant="onHeader" label={action.label} onPress={act} className="mr-1" />}
@@ -34,7 +35,7 @@ const config = {
     isVisible && <Notice message={text1} hide={hide} {...props} />,
 };
 
-/** Draws what `showToast` is given. */
+/** Draws what `showToast` is given. Without a `type`, the library starts with an empty toast of its own. */
 export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} />;
+  return <Toast type="notice" config={config} topOffset={useSafeAreaInsets().top + 8} />;
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, QUOTA_WARNING_PERCENT, startOfUtcDay } from '@postlark/contract';
+import { HOUR_MS, QUOTA_WARNING_PERCENT, startOfUtcDay, TEST_ALLOWANCE } from '@postlark/contract';
 
 function levelAt(percent) {
   if (percent === 100) return 'full';
@@ -39,3 +39,7 @@ export function forecastOf({ monthlyQuota: limit, quotaUsed: used, resetsAt, fet
   const roughly = Math.round(Number((used + msToReset / msPerSend).toPrecision(2)));
   return { usedByReset: Math.min(limit, Math.max(used, roughly)) };
 }
+
+/** Whether a free account has tests left, but none until the next day. */
+export const isAtDailyLimit = ({ testTodayUsed, testTotalUsed }) =>
+  testTodayUsed >= TEST_ALLOWANCE.perDay && testTotalUsed < TEST_ALLOWANCE.total;

@@ -1,6 +1,9 @@
 // Fewer rows than this make no pattern.
 const MIN_ROWS = 5;
 
+/** Only there is a leading domain a clue: most good mail goes to one large provider anyway. */
+export const listsTrouble = ({ status, search }) => !search && status !== 'all' && status !== 'delivered';
+
 /** @returns {{ domain: string, count: number, total: number } | null} where more than half of the sends went */
 export function leadingDomain(sends) {
   if (sends.length < MIN_ROWS) return null;

@@ -1,17 +1,17 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /**
- * @typedef {{ unit: 'hour' | 'day' | 'month', start: string }} Period of the UTC calendar, from an ISO time
- *
  * @typedef {object} SendFilter
  * @property {string} status `all`, or a send's status
  * @property {string | null} cause
- * @property {Period | null} period null for all time
+ * @property {import('../Calendar/periods').Period | null} period null for all time
  * @property {string} search
  */
 
 /** @type {SendFilter} */
 export const NO_FILTER = { status: 'all', cause: null, period: null, search: '' };
+
+export const isFiltered = ({ status, period, search }) => status !== 'all' || Boolean(period || search);
 
 export const sendFilterSlice = createSlice({
   name: 'sendFilter',

@@ -24,7 +24,7 @@ export function AccountScreen({ navigation }) {
   return (
     <Screen overlap header={<TabHeader title={t('title')} />} onRefresh={query.refetch}>
       <UserCard account={query.data} />
-      <OfflineBanner />
+      <OfflineBanner savedAt={query.dataUpdatedAt} />
       <QueryView query={query} skeleton={<SkeletonCards count={3} />}>
         {(account) => (
           <>

@@ -25,7 +25,7 @@ export function DomainDetailScreen({ route }) {
       footer={domain && <CheckNowButton domain={domain} />}
       onRefresh={domains.refetch}
     >
-      <OfflineBanner />
+      <OfflineBanner savedAt={domains.dataUpdatedAt} />
       <QueryView query={domains}>
         {() =>
           domain ? (

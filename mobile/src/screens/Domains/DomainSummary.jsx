@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { conditionOf, verifiedCount } from '../../features/Domains/verification';
+import { conditionOf, outstandingFirst, verifiedCount } from '../../features/Domains/verification';
 import { useNow } from '../../services/Clock/serverClock';
 import { useFormat } from '../../utils/format';
 import { VerificationBadge } from './VerificationBadge';
@@ -28,9 +28,11 @@ export function DomainSummary({ domain }) {
         {t(`condition.${condition}.advice`, { name })}
       </Text>
       <View className="mt-1 flex-row gap-1">
-        {records.map(({ purpose, status }) => (
-          <View key={purpose} className={`h-2 flex-1 rounded-full ${SEGMENTS[status]}`} />
-        ))}
+        {outstandingFirst(records)
+          .reverse()
+          .map(({ purpose, status }) => (
+            <View key={purpose} className={`h-2 flex-1 rounded-full ${SEGMENTS[status]}`} />
+          ))}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" font="bold">

@@ -36,7 +36,7 @@ export function DomainsScreen({ navigation }) {
 
   return (
     <Screen header={<TabHeader title={t('title')} action={addButton} />} onRefresh={refresh}>
-      <OfflineBanner />
+      <OfflineBanner savedAt={domains.dataUpdatedAt} />
       {isFree && domains.data?.items.length > 0 && (
         <Banner
           tone="warning"

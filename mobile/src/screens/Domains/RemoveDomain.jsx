@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../services/Account/accountQueries';
 import { useIsOnline } from '../../services/Query/connectivity';
@@ -27,7 +28,7 @@ function ConfirmRemoval({ name, removal, onCancel }) {
     <Dialog
       title={t('remove.title')}
       message={t('remove.warning')}
-      error={removal.error}
+      error={isOnline && removal.error}
       confirm={{
         variant: 'danger',
         label: t('remove.action'),
@@ -45,6 +46,7 @@ function ConfirmRemoval({ name, removal, onCancel }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <OfflineBanner />
     </Dialog>
   );
 }

@@ -71,7 +71,7 @@ export function KeyDetailScreen({ route }) {
         )
       }
     >
-      <OfflineBanner />
+      <OfflineBanner savedAt={keys.dataUpdatedAt} />
       <QueryView query={keys}>
         {() =>
           apiKey ? (

@@ -37,7 +37,7 @@ export function KeysScreen({ navigation }) {
 
   const notices = (
     <View className="gap-3">
-      <OfflineBanner />
+      <OfflineBanner savedAt={keys.dataUpdatedAt} />
       {attempts.open && (
         <Banner
           tone="warning"

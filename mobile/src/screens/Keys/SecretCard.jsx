@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useHeldSecret } from '../../services/Keys/heldSecret';
 import { useSecretCover } from '../../services/Keys/useSecretCover';
 import { copyToClipboard } from '../../utils/clipboard';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { KeyPlate } from './KeyPlate';
 
 /** The only component that sees the secret. `onCopy` hears whether the clipboard took it. */
@@ -14,6 +15,7 @@ export function SecretCard({ name, permission, isOnClipboard, onCopy }) {
   const secret = useHeldSecret();
   const [mask] = useState(KEY_SECRET_START.padEnd(secret?.length, '•'));
   const { isCovered, guardFailed, showAnyway } = useSecretCover();
+  useAnnouncement(guardFailed && t('reveal.unguarded'));
 
   return (
     <KeyPlate name={name} permission={permission}>

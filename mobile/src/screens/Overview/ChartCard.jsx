@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { chartOf } from '../../features/Overview/periods';
+import { chartOf } from '../../features/Overview/chart';
 import { breaksRule } from '../../features/Overview/rates';
 import { useOpenSends } from '../../services/Sends/useOpenSends';
 import { Plot } from './Plot';

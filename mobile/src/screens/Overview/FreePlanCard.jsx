@@ -1,8 +1,8 @@
 import { TEST_ALLOWANCE } from '@postlark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes';
-import { endOf } from '../../features/Overview/periods';
-import { periodAround } from '../../features/Sends/periods';
+import { endOf, periodAround } from '../../features/Calendar/periods';
+import { isAtDailyLimit } from '../../features/Overview/quota';
 import { toServerTime } from '../../services/Clock/serverClock';
 import { NoticeList } from './NoticeList';
 import { useWording } from './useWording';
@@ -11,10 +11,10 @@ import { useWording } from './useWording';
 export function FreePlanCard({ account, updatedAt }) {
   const { t, format, about, isOver } = useWording();
   const navigation = useNavigation();
-  const { testTodayUsed: used, testTotalUsed, verifiedAddress } = account;
-  const { perDay, total } = TEST_ALLOWANCE;
+  const { testTodayUsed: used, verifiedAddress } = account;
+  const { perDay } = TEST_ALLOWANCE;
   const day = periodAround('day', toServerTime(updatedAt));
-  const mustWait = used >= perDay && testTotalUsed < total && !isOver(day);
+  const mustWait = isAtDailyLimit(account) && !isOver(day);
 
   const notices = [
     {

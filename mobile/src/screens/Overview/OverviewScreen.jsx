@@ -1,4 +1,5 @@
 import { PLANS } from '@postlark/contract';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { LastUpdated } from '../../components/LastUpdated';
@@ -15,10 +16,9 @@ import { GettingStarted } from './GettingStarted';
 import { Notices } from './Notices';
 import { SummarySkeleton } from './Skeletons';
 import { SummaryCard } from './SummaryCard';
-import { useWording } from './useWording';
 
 export function OverviewScreen({ navigation }) {
-  const { t, format } = useWording();
+  const { t } = useTranslation('overview');
   const { account, usage, stats, updatedAt, refresh } = useOverview();
   const plan = PLANS[account.data?.plan];
   const isOnline = useIsOnline();
@@ -45,7 +45,7 @@ export function OverviewScreen({ navigation }) {
       <QueryView query={usage} skeleton={<SummarySkeleton />}>
         {(summary) => <SummaryCard usage={summary} />}
       </QueryView>
-      <OfflineBanner message={updatedAt && t('offline', { time: format.dayTime(updatedAt) })} />
+      <OfflineBanner savedAt={updatedAt} />
       <Notices usage={usage.data} today={stats.today.data} month={stats.month.data} />
       {usage.data?.hasSent === false && <GettingStarted account={account.data} />}
       {plan === PLANS.free && <FreePlanCard account={account.data} updatedAt={account.dataUpdatedAt} />}

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { Text } from '../../components/Text';
-import { periodOfStats } from '../../features/Overview/periods';
+import { periodOfStats } from '../../features/Overview/chart';
 import { useWording } from './useWording';
 
 export function PeriodSwitch({ queries, chosen, onChoose }) {

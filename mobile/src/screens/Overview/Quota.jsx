@@ -3,7 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { forecastOf, quotaOf } from '../../features/Overview/quota';
-import { periodAround } from '../../features/Sends/periods';
+import { periodAround } from '../../features/Calendar/periods';
 import { useColors } from '../../utils/useColors';
 import { QuotaUsedUp } from './QuotaUsedUp';
 import { useWording } from './useWording';

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { SEND_STATUS_TONES } from '../../constants/tones';
 import { fitFigures } from '../../features/Overview/layout';
-import { periodOfStats } from '../../features/Overview/periods';
+import { periodOfStats } from '../../features/Overview/chart';
 import { breaksRule, RATED_STATUSES } from '../../features/Overview/rates';
 import { useOpenSends } from '../../services/Sends/useOpenSends';
 import { useWording } from './useWording';

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { fitFigures } from '../../features/Overview/layout';
 import { changeOf } from '../../features/Overview/rates';
-import { periodAround } from '../../features/Sends/periods';
+import { periodAround } from '../../features/Calendar/periods';
 import { useOpenSends } from '../../services/Sends/useOpenSends';
 import { Quota } from './Quota';
 import { useWording } from './useWording';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes';
-import { periodOfStats } from '../../features/Overview/periods';
+import { periodOfStats } from '../../features/Overview/chart';
 import { WARNING_RULES, warningsOf } from '../../features/Overview/rates';
 import { useNow } from '../../services/Clock/serverClock';
 import { useOpenSends } from '../../services/Sends/useOpenSends';

@@ -1,11 +1,9 @@
 import { DAY_MS } from '@postlark/contract';
 import { useTranslation } from 'react-i18next';
-import { endOf } from '../../features/Overview/periods';
+import { endOf, nameOfPeriod } from '../../features/Calendar/periods';
 import { rateOf } from '../../features/Overview/rates';
 import { useNow } from '../../services/Clock/serverClock';
 import { useFormat } from '../../utils/format';
-
-const UTC = { timeZone: 'UTC' };
 
 /** The Overview's texts and formats, and how it words periods and rates. */
 export function useWording() {
@@ -13,12 +11,7 @@ export function useWording() {
   const format = useFormat();
   const today = useNow(DAY_MS);
 
-  const names = {
-    hour: (start) => format.time(start, UTC),
-    day: (start) => format.day(start, UTC),
-    month: (start) => format.date(start, { ...UTC, day: undefined }),
-  };
-  const nameOf = ({ unit, start }) => names[unit](start);
+  const nameOf = (period) => nameOfPeriod(period, format);
   const isOver = (period) => endOf(period) <= today;
 
   return {

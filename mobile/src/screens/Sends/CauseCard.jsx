@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -9,7 +9,8 @@ import { SEND_STATUS_TONES, TINTS } from '../../constants/tones';
 import { useFormat } from '../../utils/format';
 import { useColors } from '../../utils/useColors';
 
-const FOLDED_COUNT = 3;
+// In a shorter window, three causes would push every send off the screen.
+const ROOMY_HEIGHT = 720;
 
 function CauseRow({ label, count, share, tone, selected, onPress }) {
   const colors = useColors();
@@ -44,12 +45,13 @@ export function CauseCard({ status, causes, chosen, onChoose }) {
   const { t } = useTranslation('sends');
   const format = useFormat();
   const [isUnfolded, setUnfolded] = useState(false);
+  const foldedCount = useWindowDimensions().height < ROOMY_HEIGHT ? 1 : 3;
   const total = causes.reduce((sum, { count }) => sum + count, 0);
   // The button takes the room of a row, so it never stands in for only one.
-  const folds = causes.length > FOLDED_COUNT + 1;
+  const folds = causes.length > foldedCount + 1;
   const shown =
     folds && !isUnfolded
-      ? causes.filter(({ cause }, rank) => rank < FOLDED_COUNT || cause === chosen)
+      ? causes.filter(({ cause }, rank) => rank < foldedCount || cause === chosen)
       : causes;
 
   return (

@@ -7,12 +7,14 @@ import { Text } from '../../components/Text';
 import { describeError } from '../../services/Api/describeError';
 import { useIsOnline } from '../../services/Query/connectivity';
 import { useFormat } from '../../utils/format';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 
 /** What follows the last row: the next page on its way, why it is not coming, or the total. */
 export function ListEnd({ hasMore, error, total, onRetry }) {
   const { t } = useTranslation('sends');
   const format = useFormat();
   const isOnline = useIsOnline();
+  useAnnouncement(error && t('end.failed'));
 
   if (!hasMore) {
     return (
@@ -31,7 +33,7 @@ export function ListEnd({ hasMore, error, total, onRetry }) {
       <Text variant="small" tone="muted" className="text-center">
         {describeError(error)}
       </Text>
-      <Button compact icon="refresh" label={t('common:actions.retry')} onPress={onRetry} className="mt-2" />
+      <Button compact label={t('common:actions.tryAgain')} onPress={onRetry} className="mt-2" />
     </Card>
   );
 }

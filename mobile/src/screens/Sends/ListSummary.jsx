@@ -1,25 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Banner } from '../../components/Banner';
+import { Icon } from '../../components/Icon';
 import { LastUpdated } from '../../components/LastUpdated';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { leadingDomain } from '../../features/Sends/leadingDomain';
+import { Text } from '../../components/Text';
+import { leadingDomain, listsTrouble } from '../../features/Sends/leadingDomain';
 import { causeChosen } from '../../features/Sends/sendFilterSlice';
 import { CauseCard } from './CauseCard';
 import { FilterTag } from './FilterTag';
 import { PeriodPicker } from './PeriodPicker';
 
-// Most good mail goes to one large provider anyway, so there a leading domain is no clue.
-const UNTROUBLED = ['all', 'delivered'];
-
 /** What stands between the chips and the rows: the period, the list's age, and what its rows have in common. */
-export function ListSummary({ filter: { status, cause, period, search }, counts, newest, onRefresh }) {
+export function ListSummary({ filter, counts, newest, onRefresh }) {
   const { t } = useTranslation('sends');
   const dispatch = useDispatch();
+  const { status, cause, period } = filter;
   const chooseCause = (choice) => dispatch(causeChosen(choice));
   const causes = counts?.causes[status] ?? [];
-  const leader = !search && !UNTROUBLED.includes(status) && leadingDomain(newest.data?.items ?? []);
+  const leader = listsTrouble(filter) && leadingDomain(newest.data?.items ?? []);
 
   return (
     <View className="gap-2 px-4 py-2">
@@ -34,11 +33,18 @@ export function ListSummary({ filter: { status, cause, period, search }, counts,
           <FilterTag label={t(`common:cause.${cause}`)} onRemove={() => chooseCause(null)} />
         </View>
       )}
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner savedAt={newest.dataUpdatedAt} />
       {causes.length > 0 && (
         <CauseCard status={status} causes={causes} chosen={cause} onChoose={chooseCause} />
       )}
-      {leader && <Banner icon="at" message={t('leadingDomain', leader)} />}
+      {leader && (
+        <View className="flex-row items-center gap-1.5 px-2">
+          <Icon name="at" size={16} tone="muted" />
+          <Text variant="caption" font="bold" className="flex-1">
+            {t('leadingDomain', leader)}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

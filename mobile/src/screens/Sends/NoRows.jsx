@@ -5,8 +5,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { filterReplaced } from '../../features/Sends/sendFilterSlice';
+import { filterReplaced, isFiltered } from '../../features/Sends/sendFilterSlice';
 import { isSlowSearch, useSendCounts } from '../../services/Sends/sendQueries';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import { usePeriodLabel } from './usePeriodLabel';
 
 const QUOTED_MAX = 40;
@@ -29,7 +30,7 @@ function NothingMatches({ filter: { status, cause, period, search } }) {
   if (allTime.data?.all === 0) return <NothingSent />;
 
   const scope = [
-    status !== 'all' && t(`common:status.${status}`),
+    status !== 'all' && t(`common:statusGroup.${status}`),
     cause && t(`common:cause.${cause}`),
     period && labelOf(period),
   ]
@@ -67,21 +68,22 @@ function NothingMatches({ filter: { status, cause, period, search } }) {
 /** Says why the list has no rows. `query` is that of its first page. */
 export function NoRows({ filter, query }) {
   const { t } = useTranslation('sends');
-  if (isSlowSearch(query.error)) {
+  const isSlow = isSlowSearch(query.error);
+  useAnnouncement(isSlow && t('search.slowTitle'));
+  if (isSlow) {
     return (
       <EmptyState
         icon="hourglass-outline"
         tone="warning"
         title={t('search.slowTitle')}
         message={t('search.slow')}
-        action={{ label: t('common:actions.retry'), onPress: () => query.refetch() }}
+        action={{ label: t('common:actions.tryAgain'), onPress: () => query.refetch() }}
       />
     );
   }
-  const isFiltered = filter.status !== 'all' || filter.period || filter.search;
   return (
     <QueryView query={query} skeleton={<SkeletonCards count={6} />}>
-      {() => (isFiltered ? <NothingMatches filter={filter} /> : <NothingSent />)}
+      {() => (isFiltered(filter) ? <NothingMatches filter={filter} /> : <NothingSent />)}
     </QueryView>
   );
 }

@@ -2,13 +2,25 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Chip } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
-import { isSamePeriod, periodChoices } from '../../features/Sends/periods';
+import { RadioCard, RadioMark } from '../../components/RadioCard';
+import { Text } from '../../components/Text';
+import { isSamePeriod, periodChoices } from '../../features/Calendar/periods';
 import { periodChosen } from '../../features/Sends/sendFilterSlice';
 import { serverNow } from '../../services/Clock/serverClock';
 import { FilterTag } from './FilterTag';
 import { usePeriodLabel } from './usePeriodLabel';
+
+function Choice({ label, selected, onPress }) {
+  return (
+    <RadioCard selected={selected} onPress={onPress} className="flex-row items-center gap-3">
+      <Text font="bold" className="flex-1">
+        {label}
+      </Text>
+      <RadioMark selected={selected} />
+    </RadioCard>
+  );
+}
 
 export const PeriodPicker = memo(function PeriodPicker({ period }) {
   const { t } = useTranslation('sends');
@@ -33,7 +45,7 @@ export const PeriodPicker = memo(function PeriodPicker({ period }) {
         <Dialog title={t('period.title')} message={t('period.note')} onCancel={() => setChoices(null)}>
           <View role="radiogroup" aria-label={t('period.title')} className="gap-2">
             {choices.map((choice) => (
-              <Chip
+              <Choice
                 key={labelOf(choice)}
                 label={labelOf(choice)}
                 selected={isSamePeriod(choice, period)}

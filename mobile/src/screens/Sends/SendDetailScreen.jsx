@@ -13,7 +13,7 @@ export function SendDetailScreen({ route }) {
   const send = useOpenedSends()[route.params.id];
   return (
     <Screen header={<StackHeader title={t('detail.title')} />} onRefresh={detail.refetch}>
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner savedAt={detail.dataUpdatedAt} />
       {send && <SendOutcome send={send} />}
       {send && <SendFacts send={send} apiKey={detail.data?.key} isLoading={detail.isFetching} />}
       <LastUpdated at={detail.dataUpdatedAt} onRefresh={detail.refetch} />

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { CopyButton } from '../../components/CopyButton';
 import { Fact } from '../../components/Fact';
-import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { copyToClipboard } from '../../utils/clipboard';
 import { useFormat } from '../../utils/format';
 
 // To the second and with the zone, for comparing with a server's log.
@@ -52,14 +51,7 @@ export function SendFacts({ send, apiKey, isLoading }) {
               {send.id}
             </Text>
           </Fact>
-          <IconButton
-            icon="copy-outline"
-            size={20}
-            tone="good"
-            label={t('copyId')}
-            onPress={() => copyToClipboard(send.id)}
-            className="bg-good-tint"
-          />
+          <CopyButton text={send.id} label={t('copyId')} className="-mr-2" />
         </View>
       </Card>
     </>

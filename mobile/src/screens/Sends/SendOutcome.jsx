@@ -4,7 +4,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { SEND_STATUS_TONES } from '../../constants/tones';
-import { describeCause } from './describeCause';
+import { describeCause } from '../../features/Sends/describeCause';
 
 /** A send's status, what that means, and its cause in plain words and in the mail server's own. */
 export function SendOutcome({ send }) {

@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { SEND_STATUS_TONES } from '../../constants/tones';
-import { describeCause } from './describeCause';
+import { describeCause } from '../../features/Sends/describeCause';
 
 export const SendRow = memo(function SendRow({ send, age, onOpen }) {
   const { t } = useTranslation('sends');

@@ -1,41 +1,28 @@
 import { SEND_STATUSES } from '@postlark/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Text } from '../../components/Text';
+import { Chip } from '../../components/Chip';
 import { statusChosen } from '../../features/Sends/sendFilterSlice';
 import { useFormat } from '../../utils/format';
 import { STICKY_PRESS } from './stickyPress';
 
 const STATUSES = ['all', ...SEND_STATUSES];
 
-// A third of a small screen has no room for large text, and a count must never be cut short.
-const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.4 };
-
 const StatusChip = memo(function StatusChip({ status, count, selected }) {
   const { t } = useTranslation('sends');
   const format = useFormat();
   const dispatch = useDispatch();
-  const tone = selected ? 'card' : 'text';
-  const isCounted = count !== undefined;
   return (
-    <Pressable
+    <Chip
       {...STICKY_PRESS}
-      role="radio"
-      aria-checked={selected}
+      label={status === 'all' ? t('all') : t(`common:statusGroup.${status}`)}
+      count={count === undefined ? null : format.number(count)}
+      selected={selected}
       onPress={() => dispatch(statusChosen(status))}
-      className={`min-h-[46px] grow basis-[30%] items-center justify-center rounded-sheet px-1 py-1 active:opacity-70 ${selected ? 'bg-text' : 'bg-card/60'}`}
-    >
-      <Text variant={isCounted ? 'caption' : 'small'} font="bold" tone={tone} {...FITTED}>
-        {status === 'all' ? t('all') : t(`common:status.${status}`)}
-      </Text>
-      {isCounted && (
-        <Text variant="small" font="extrabold" tone={tone} {...FITTED}>
-          {format.number(count)}
-        </Text>
-      )}
-    </Pressable>
+      className="grow basis-[30%]"
+    />
   );
 });
 

@@ -1,10 +1,8 @@
 import { MINUTE_MS } from '@postlark/contract';
 import { useTranslation } from 'react-i18next';
-import { boundsOf, isUnderWay } from '../../features/Sends/periods';
+import { boundsOf, isUnderWay, nameOfPeriod, UTC } from '../../features/Calendar/periods';
 import { useNow } from '../../services/Clock/serverClock';
 import { useFormat } from '../../utils/format';
-
-const UTC = { timeZone: 'UTC' };
 
 /** Names a period. "Today" turns into its date at midnight, since the list still shows that day. */
 export function usePeriodLabel() {
@@ -15,9 +13,7 @@ export function usePeriodLabel() {
   function nameOf(period) {
     const { since, until } = boundsOf(period);
     if (period.unit === 'hour') return `${format.dayTime(since, UTC)}–${format.time(until, UTC)}`;
-    if (isUnderWay(period, now)) return t(period.unit);
-    if (period.unit === 'day') return format.day(since, UTC);
-    return format.date(since, { ...UTC, day: undefined });
+    return isUnderWay(period, now) ? t(period.unit) : nameOfPeriod(period, format);
   }
 
   return (period) => (period ? t('inUtc', { name: nameOf(period) }) : t('allTime'));

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SENDS_PAGE_SIZE } from '@postlark/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
-import { boundsOf } from '../../features/Sends/periods';
+import { boundsOf } from '../../features/Calendar/periods';
 import { useScreenQuery } from '../Query/useScreenQuery';
 
 export const REFRESH_MS = MINUTE_MS;

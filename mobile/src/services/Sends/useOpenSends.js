@@ -5,7 +5,7 @@ import { filterReplaced } from '../../features/Sends/sendFilterSlice';
 
 /**
  * For a tab that shows a count: opens the sends behind it, from the top, with no other filter.
- * @returns {(filter: { status: string, period: import('../../features/Sends/sendFilterSlice').Period | null }) => void}
+ * @returns {(filter: { status: string, period: import('../../features/Calendar/periods').Period | null }) => void}
  */
 export function useOpenSends() {
   const dispatch = useDispatch();

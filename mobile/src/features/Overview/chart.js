@@ -1,11 +1,8 @@
-import { utcSpan } from '@postlark/contract';
-import { periodAround } from '../Sends/periods';
+import { endOf, periodAround } from '../Calendar/periods';
 
-/** @typedef {import('../Sends/sendFilterSlice').Period} Period */
+/** @typedef {import('../Calendar/periods').Period} Period */
 
 const UNITS = { today: { whole: 'day', bar: 'hour' }, month: { whole: 'month', bar: 'day' } };
-
-export const endOf = ({ unit, start }) => utcSpan(unit, start).until;
 
 /** The day or month that the stats were counted in. For saved ones, that may no longer be the present one. */
 export const periodOfStats = ({ period, series }) => periodAround(UNITS[period].whole, series[0].start);

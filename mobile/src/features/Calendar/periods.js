@@ -1,5 +1,17 @@
 import { utcSpan } from '@postlark/contract';
 
+/** @typedef {{ unit: 'hour' | 'day' | 'month', start: string }} Period of the UTC calendar, from an ISO time */
+
+export const UTC = { timeZone: 'UTC' };
+
+export const endOf = ({ unit, start }) => utcSpan(unit, start).until;
+
+/** Such as "14:00", "27 Jan" or "Jan 2027". */
+export function nameOfPeriod({ unit, start }, format) {
+  if (unit === 'hour') return format.time(start, UTC);
+  return unit === 'day' ? format.day(start, UTC) : format.date(start, { ...UTC, day: undefined });
+}
+
 /** @returns {{ since?: string, until?: string }} a period's bounds, as the API takes them */
 export function boundsOf(period) {
   if (!period) return {};
