@@ -71,7 +71,7 @@ test('Back waits for a request, and a time-out is remembered past a restart', as
   await app.openTab('Keys');
   await expect(keys.row('ci-deploy')).toContainText('Secret never arrived');
 
-  await app.button('“ci-deploy” is unfinished').click();
+  await app.buttonWith('“ci-deploy” is unfinished').click();
   await app.button('Cancel this key').click();
   await expect(keys.row('ci-deploy')).toContainText('Revoked');
   await expect(page.getByText('is unfinished')).toHaveCount(0);

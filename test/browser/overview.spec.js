@@ -7,7 +7,7 @@ const PAID = { plan: 'paid_tier_1' };
 
 test.beforeEach(({ world }) => world.clock.set(NOW));
 
-test('1. Signed out, valid credentials → sign in → Overview shows the account’s counts', async ({
+test("1. Signed out, valid credentials → sign in → Overview shows the account's counts", async ({
   app,
   world,
 }) => {
