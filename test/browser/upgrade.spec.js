@@ -115,9 +115,9 @@ test('a server with no verifier is known before paying', async ({ app, appUrl, p
 
 test('a renewal reaches the server at launch, with no tap', async ({ app, page, world }) => {
   const account = await world.createAccount();
-  await openUpgrade({ app, page }, account);
-  await buyStarter(page, 'purchased');
-  await expect(heading(page, 'Starter')).toBeVisible();
+  await openUpgrade(app, account);
+  await buyStarter(app, 'purchased');
+  await expect(app.heading('Starter')).toBeVisible();
   const paidUntil = async () => Date.parse((await ok(account.api.get('/account'))).renewsAt);
   const firstEnd = await paidUntil();
 
