@@ -26,8 +26,11 @@ test('it stops on missing or bad settings, and names each without its value', as
 });
 
 test('it names the setting whose database or port cannot be used', async () => {
-  const { DATABASE_URL, PORT, RETURNS_PORT } = world.environment;
-  const unusable = { DATABASE_URL: withDatabase(DATABASE_URL, 'postlark_never_made'), PORT, RETURNS_PORT };
+  const unusable = {
+    DATABASE_URL: withDatabase(world.environment.DATABASE_URL, 'postlark_never_made'),
+    PORT: new URL(world.url).port,
+    RETURNS_PORT: String(world.smtp.returnsPort),
+  };
   for (const [name, value] of Object.entries(unusable)) {
     assert.match(await refusalToStart({ [name]: value }), new RegExp(`\\b${name} `));
   }

@@ -14,7 +14,7 @@ after(() => world.close());
 
 const COMPLAINTS = `complaints@${MAIL_DOMAIN}`;
 const NOTICE = returnedMail('report-failed');
-const listener = { host: '127.0.0.1', port: Number(world.environment.RETURNS_PORT) };
+const listener = { host: '127.0.0.1', port: world.smtp.returnsPort };
 const account = await world.createAccount({ plan: 'paid_tier_1' });
 
 const read = ({ id }) => ok(account.api.get(`/sends/${id}`));

@@ -12,9 +12,9 @@ import { createLocalVerifier } from '../../dev/server/local-verifier.js';
 import { startLocalSmtp } from '../../dev/server/smtp/local-smtp.js';
 import { createLog } from '../../server/src/common/log.js';
 import { Settings } from '../../server/src/common/settings.js';
+import { ReturnsService } from '../../server/src/returns/returns.service.js';
 import { startServer } from '../../server/src/server.js';
 import { apiCaller } from './api-caller.js';
-import { freePort } from './free-port.js';
 import { createAccount } from './test-account.js';
 import { TestClock } from './test-clock.js';
 
@@ -34,18 +34,16 @@ export async function createTestDatabase(options) {
  * @param {string} [options.databaseOptions] follow CREATE DATABASE
  */
 export async function startWorld({ settings, databaseOptions, ...standIns } = {}) {
-  const [port, returnsPort] = await Promise.all([freePort(), freePort()]);
   const databaseUrl = await createTestDatabase(databaseOptions);
-  const smtp = await startLocalSmtp({ returnsPort });
+  const smtp = await startLocalSmtp();
   const dns = await startLocalDns({ mailDomain: MAIL_DOMAIN });
-  const url = `http://127.0.0.1:${port}`;
   const environment = {
     DATABASE_URL: databaseUrl,
-    PORT: String(port),
-    PUBLIC_URL: url,
+    PORT: '0',
+    PUBLIC_URL: 'http://127.0.0.1',
     SMTP_URL: smtp.url,
     MAIL_DOMAIN,
-    RETURNS_PORT: String(returnsPort),
+    RETURNS_PORT: '0',
     SECRET_KEY: randomUUID(),
     DNS_SERVERS: dns.address,
     SUPPORT_EMAIL: `support@${MAIL_DOMAIN}`,
@@ -61,6 +59,10 @@ export async function startWorld({ settings, databaseOptions, ...standIns } = {}
     purchaseVerifier: createLocalVerifier(),
     ...standIns,
   });
+  // The system chose the ports, so the addresses are known only now.
+  const url = await app.getUrl();
+  environment.PUBLIC_URL = app.get(Settings).PUBLIC_URL = url;
+  smtp.returnsPort = app.get(ReturnsService).port;
 
   const world = {
     url,
