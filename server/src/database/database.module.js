@@ -5,6 +5,7 @@ import { dataSourceOptions } from './data-source.js';
 import { DatabaseWatch } from './database-watch.js';
 import { HealthController } from './health.controller.js';
 import { JobQueue } from './job-queue.js';
+import { preferIndexWalks } from './planner.js';
 import { RateLimits } from './rate-limits.js';
 
 @Global()
@@ -15,7 +16,7 @@ import { RateLimits } from './rate-limits.js';
       useFactory: (settings, { poolOptions }) => ({
         ...dataSourceOptions(settings.DATABASE_URL),
         poolSize: 10,
-        extra: poolOptions,
+        extra: { ...poolOptions, onConnect: preferIndexWalks },
         autoLoadEntities: true,
       }),
     }),

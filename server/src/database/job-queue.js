@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import { LOG } from '../common/log.js';
 import { Settings } from '../common/settings.js';
 import { DatabaseWatch } from './database-watch.js';
+import { preferFetchOrder } from './planner.js';
 import { QueueWorker } from './queue-worker.js';
 
 const inTransaction = (manager) => ({
@@ -21,6 +22,7 @@ export class JobQueue {
       ...poolOptions,
       connectionString: settings.DATABASE_URL,
       max: 2,
+      onConnect: preferFetchOrder,
       migrate: false,
       schedule: false,
       maintenanceIntervalSeconds: 4,

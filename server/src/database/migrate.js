@@ -17,6 +17,19 @@ async function installQueues(session) {
   }
 }
 
+/** pg-boss has no index in the order of its fetch, which would otherwise sort the whole backlog each time. */
+async function indexJobsInFetchOrder(session) {
+  // Not IF NOT EXISTS, which would lock the running processes out of the table at every start.
+  const [{ exists }] = await session.query(
+    `SELECT to_regclass('pgboss.job_fetch_order') IS NOT NULL AS exists`,
+  );
+  if (exists) return;
+  await session.query(
+    `CREATE INDEX job_fetch_order ON pgboss.job (name, priority DESC, created_on, id, start_after)
+     WHERE state < 'active'`,
+  );
+}
+
 /** Brings the schema up to date. Processes that start at once take turns. */
 export async function migrate(url) {
   const dataSource = new DataSource({ ...dataSourceOptions(url), migrations, connectTimeoutMS: 10_000 });
@@ -29,6 +42,7 @@ export async function migrate(url) {
     await session.query(`SELECT pg_advisory_lock(hashtext('postlark migrations'))`);
     await dataSource.runMigrations();
     await installQueues(session);
+    await indexJobsInFetchOrder(session);
   } finally {
     await dataSource.destroy();
   }

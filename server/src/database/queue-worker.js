@@ -40,7 +40,7 @@ export class QueueWorker {
     while (!this.#stopping) {
       this.#woken = false;
       const room = this.capacity - this.#inHand.size;
-      // Each fetch sorts the whole backlog, so it should bring many jobs.
+      // Few large fetches cost less than many small ones.
       if (room >= this.capacity / 2) {
         for (const job of await this.boss.fetch(this.queue.name, { batchSize: room })) this.#take(job);
       }

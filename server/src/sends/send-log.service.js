@@ -6,6 +6,8 @@ import { invalidInput, notFound } from '../common/api-error.js';
 import { cursorAfter } from './cursor.js';
 import { detailQuery, pageQuery } from './send-queries.js';
 
+// A common term fills its page from these, where the trigram index would bring all its matches to be sorted.
+const NEWEST_SEARCHED_FIRST = 2000;
 const SEARCH_TIMEOUT_MS = 1800;
 const QUERY_CANCELED = '57014';
 
@@ -21,10 +23,10 @@ export class SendLogService {
   }
 
   async page(accountId, { limit = SENDS_PAGE_SIZE, ...filter }) {
-    const query = pageQuery(accountId, filter, limit + 1);
-    const rows = await (filter.q
-      ? this.#searches.runExclusive(() => this.#search(query))
-      : this.dataSource.query(...query));
+    const query = (among) => pageQuery(accountId, filter, limit + 1, among);
+    let rows = await this.dataSource.query(...query(filter.q && NEWEST_SEARCHED_FIRST));
+    if (filter.q && rows.length <= limit)
+      rows = await this.#searches.runExclusive(() => this.#searchAll(query()));
     const items = rows.slice(0, limit);
     return { items, nextCursor: rows.length > limit ? cursorAfter(items.at(-1)) : null };
   }
@@ -36,10 +38,12 @@ export class SendLogService {
     return { ...send, key: { id: keyId, name, prefix, revokedAt } };
   }
 
-  async #search(query) {
+  async #searchAll(query) {
     try {
       return await this.dataSource.transaction(async (manager) => {
-        await manager.query(`SET LOCAL statement_timeout = ${SEARCH_TIMEOUT_MS}; SET LOCAL jit = off`);
+        await manager.query(
+          `SET LOCAL statement_timeout = ${SEARCH_TIMEOUT_MS}; SET LOCAL enable_bitmapscan = on`,
+        );
         return manager.query(...query);
       });
     } catch (error) {
