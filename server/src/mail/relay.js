@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Semaphore } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 import nodemailer from 'nodemailer';
 import { Settings } from '../common/settings.js';
 import { takeTurnBy } from '../common/timely-turn.js';
@@ -9,6 +10,8 @@ import { relayOptions } from './relay-options.js';
 @Injectable()
 @Dependencies(Settings)
 export class Relay {
+  #pace = new Mutex();
+
   constructor(settings) {
     this.transport = nodemailer.createTransport(relayOptions(settings));
     this.connections = new Semaphore(settings.SMTP_CONNECTIONS);
@@ -16,7 +19,7 @@ export class Relay {
 
   /** Sends a mail on the next free connection, ahead of customers' mail. */
   sendFirst(mail) {
-    return this.connections.runExclusive(() => this.transport.sendMail(mail), { priority: 1 });
+    return this.connections.runExclusive(() => this.#send(mail), { priority: 1 });
   }
 
   /**
@@ -24,7 +27,13 @@ export class Relay {
    * inside nodemailer it cannot be taken back, so the waiting is done here.
    */
   sendInTurn(mail, turn) {
-    return takeTurnBy(this.connections, turn, () => this.transport.sendMail(mail));
+    return takeTurnBy(this.connections, turn, () => this.#send(mail));
+  }
+
+  /** Building and signing a mail blocks, so one starts in each turn of the event loop and requests get theirs. */
+  async #send(mail) {
+    await this.#pace.runExclusive(() => setImmediate());
+    return this.transport.sendMail(mail);
   }
 
   onApplicationShutdown() {
