@@ -27,6 +27,8 @@ const UNUSED_PERMISSIONS = [
 module.exports = {
   name: 'Postlark',
   slug: 'postlark',
+  // The web pages' "Open the app" links to it.
+  scheme: 'postlark',
   version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, test } from 'node:test';
 import { HOUR_MS } from '@postlark/contract';
+import appConfig from '../../mobile/app.config.js';
 import { UsersService } from '../../server/src/accounts/users.service.js';
 import { Relay } from '../../server/src/mail/relay.js';
 import { LinksService } from '../../server/src/pages/links.service.js';
@@ -38,7 +39,9 @@ test('sign-up makes a free account only once the link’s form is sent', async (
   const tooShort = await visitor.send(link, { password: 'seven 7' });
   assert.equal(tooShort.status, 400);
   assert.match(tooShort.html, /Use a password of 8 characters or more/);
-  assert.match((await visitor.send(link, { password, email: newEmail() })).html, /Your account is ready/);
+  const { html } = await visitor.send(link, { password, email: newEmail() });
+  assert.match(html, /Your account is ready/);
+  assert.ok(html.includes(`href="${appConfig.scheme}://"`), 'it links to the app');
 
   const { accessToken } = await ok(signIn({ email, password }));
   const { plan, role, verifiedAddress } = await ok(world.as(accessToken).get('/account'));
