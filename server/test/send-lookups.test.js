@@ -31,3 +31,13 @@ test('a message ID is recognised however it is pasted', () => {
     }),
   );
 });
+
+test('each word of a search is part of its term, so asking the index for words loses no match', () => {
+  assert.deepEqual(readSearch('Jo <Desk12@example.org>').words, ['desk12@', '@example.', '.org']);
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 40 }), (typed) => {
+      const { term, words } = readSearch(typed);
+      assert.ok(words.every((word) => term.includes(word) && word.isWellFormed()));
+    }),
+  );
+});

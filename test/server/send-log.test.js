@@ -68,7 +68,7 @@ test('paging repeats and skips no row, under any filter, while rows arrive', asy
   await fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
 });
 
-test('search finds what people type and paste, as plain text, in their own account', async () => {
+async function assertSearchesFind({ newerSends }) {
   const [account, other] = await Promise.all([world.createAccount(), world.createAccount()]);
   const rows = [
     { recipient: 'Jo@example.com', subject: 'Reset your  password' },
@@ -79,6 +79,7 @@ test('search finds what people type and paste, as plain text, in their own accou
   ];
   const ids = await account.addHistory(rows.length, (index) => rows[index]);
   const [foreignId] = await other.addHistory(rows.length, (index) => rows[index]);
+  await account.addHistory(newerSends, { createdAt: new Date(Date.now() + HOUR_MS) });
   const searches = [
     [
       0,
@@ -91,7 +92,7 @@ test('search finds what people type and paste, as plain text, in their own accou
     [1, '%', 'a_b', '_', '100%', '\\'],
     [3, 'заказ', 'ИВАН@'],
     [4, 'REC\u0327U', 'strasse', '注', '🎉'],
-    [undefined, foreignId, "' OR 1=1 --", 'com reset'],
+    [undefined, foreignId, "' OR 1=1 --", 'com reset', 'password your', 'zoe@example.org'],
   ];
   for (const [index, ...terms] of searches) {
     for (const q of terms) {
@@ -104,7 +105,12 @@ test('search finds what people type and paste, as plain text, in their own accou
     }
   }
   assert.deepEqual((await ok(account.api.get('/sends', { q: ids[0], status: 'bounced' }))).items, []);
-});
+}
+
+test('search finds what people type and paste, as plain text, in their own account', () =>
+  assertSearchesFind({ newerSends: 0 }));
+
+test('it finds the same below thousands of newer sends', () => assertSearchesFind({ newerSends: 2500 }));
 
 test('causes are counted for a period, and each narrows the list to that many rows', async () => {
   const account = await world.createAccount();

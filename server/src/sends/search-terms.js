@@ -4,6 +4,8 @@ const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 const MESSAGE_ID = new RegExp(`^(?:message-id: ?)?["<]?(${UUID})(?:@[^ <>]+)?[">]?$`);
 const NAMED_ADDRESS = /^[^<>]*< ?([^ <>@]+@[^ <>@]+) ?>[,;]?$/;
 const MAIL_LINK = /^mailto:(\S+)$/;
+const WORD = /(?<=(.?))[\p{L}\p{N}]{3,}(?=(.?))/gu;
+const MAX_WORDS = 20;
 
 // Folded here and not by ILIKE, whose idea of letter case depends on the database's locale.
 const searchable = (text) =>
@@ -17,11 +19,15 @@ export const searchTextOf = ({ recipient, subject }) => `${searchable(recipient)
 
 /**
  * Reads what was typed or pasted into the search field.
- * @returns {{ pattern: string, sendId: string | undefined }} a LIKE pattern, and the id if it is one
+ * @returns {{ term: string, words: string[], sendId: string | undefined }} `words` are the term's first
+ *   few that are long enough for the index, each with the characters beside it
  */
 export function readSearch(typed) {
   const text = searchable(typed);
   const sendId = MESSAGE_ID.exec(text)?.[1];
   const term = sendId ?? (NAMED_ADDRESS.exec(text) ?? MAIL_LINK.exec(text))?.[1] ?? text;
-  return { pattern: `%${term.replace(/[\\%_]/g, '\\$&')}%`, sendId };
+  const words = [...term.matchAll(WORD)]
+    .slice(0, MAX_WORDS)
+    .map(([word, before, after]) => before + word + after);
+  return { term, words, sendId };
 }

@@ -4,12 +4,13 @@ import { UsageModule } from '../usage/usage.module.js';
 import { ReturnAddresses } from './return-addresses.js';
 import { SendEventsService } from './send-events.service.js';
 import { SendLogService } from './send-log.service.js';
+import { SendSearch } from './send-search.js';
 import { SendsController } from './sends.controller.js';
 
 @Module({
   imports: [AccountsModule, UsageModule],
   controllers: [SendsController],
-  providers: [SendLogService, SendEventsService, ReturnAddresses],
+  providers: [SendLogService, SendSearch, SendEventsService, ReturnAddresses],
   exports: [SendEventsService, ReturnAddresses],
 })
 export class SendsModule {}
