@@ -15,6 +15,8 @@ test('addresses are read as people write them', () => {
     ['jo@example.org <jo@example.org>', 'jo@example.org|jo@example.org'],
     ["o'neil+tag@example.org;\nzoe\u0308@bücher.example, ", "|o'neil+tag@example.org", '|zoë@bücher.example'],
     ['one@example.org,, Two <two@example.org>;,', '|one@example.org', 'Two|two@example.org'],
+    ['=?utf-8?q?Caf=C3=A9?= <jo@example.org>', 'Café|jo@example.org'],
+    ['=?utf-8?q?Jo=0D=0ABcc:_x?= <jo@example.org>', 'Jo Bcc: x|jo@example.org'],
     [' '],
   ];
   for (const [text, ...expected] of cases) assert.deepEqual(read(text), expected);
@@ -27,6 +29,7 @@ test('a damaged address is refused, and never guessed at', () => {
     ...[
       '"Jo <jo@example.org>',
       'Jo <jo@example.org',
+      '=?utf-8?q?Jo=00?= <jo@example.org>',
       'Jo\r\nBcc: x <jo@example.org>',
       'Jo\0 <jo@example.org>',
     ],

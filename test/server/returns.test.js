@@ -21,9 +21,9 @@ const read = ({ id }) => ok(account.api.get(`/sends/${id}`));
 const statusOf = async (send) => (await read(send)).status;
 const about = ({ id }, fixture) => returnedMail(fixture).replace(ENCLOSED_SEND_ID, id);
 
-async function deliver() {
+async function deliver(fields) {
   const to = `reader-${randomUUID()}@example.org`;
-  const send = await ok(account.send({ to }));
+  const send = await ok(account.send({ to, ...fields }));
   await eventually(async () => assert.equal(await statusOf(send), 'delivered'));
   const [{ returnAddress }] = await world.mailTo(to);
   return { ...send, returnAddress };
@@ -70,6 +70,15 @@ test('mail that reports no failure, or is about no send of ours, is accepted and
   ]);
   assert.deepEqual(new Set(replies), new Set([250]));
   assert.equal(await statusOf(send), 'delivered');
+});
+
+test('a bounce of mail from an international domain counts', async () => {
+  const { id, records } = await ok(account.api.post('/domains', { name: 'xn--bcher-kva.example.com' }));
+  world.dns.publish(records);
+  await ok(account.api.post(`/domains/${id}/check`));
+  const send = await deliver({ from: 'hello@bücher.example.com' });
+  assert.equal(await sendBack(send.returnAddress, NOTICE), 250);
+  assert.equal(await statusOf(send), 'bounced');
 });
 
 test('only issued addresses are accepted', async () => {

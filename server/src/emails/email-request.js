@@ -1,6 +1,7 @@
 import { MAX_RECIPIENTS } from '@postlark/contract';
 import { invalidInput } from '../common/api-error.js';
-import { identityOf, MailboxError, readMailboxes, withAsciiDomain } from './mailboxes.js';
+import { withAsciiDomain } from '../mail/ascii-domain.js';
+import { identityOf, MailboxError, readMailboxes } from './mailboxes.js';
 
 const ADDRESS_FIELDS = ['from', 'to', 'cc', 'bcc', 'reply_to'];
 

@@ -2,6 +2,8 @@
 // A guess would send someone's password reset to a stranger, so this reader refuses instead.
 import { domainToASCII } from 'node:url';
 import { domainNameFault, isSingleLine } from '@postlark/contract';
+import { decodeWords } from 'postal-mime';
+import { withAsciiDomain } from '../mail/ascii-domain.js';
 
 /** @typedef {{ name: string, address: string }} Mailbox */
 
@@ -27,11 +29,17 @@ function readAddress(text) {
   return `${localPart}@${domain.toLowerCase()}`;
 }
 
-function readMailbox(text) {
+function requireSingleLine(text) {
   if (!isSingleLine(text)) throw new MailboxError('Leave out line breaks and other control characters.');
+}
+
+function readMailbox(text) {
+  requireSingleLine(text);
   const [, quotedName, plainName = '', bracketed = text] = NAMED.exec(text) ?? [];
   const address = readAddress(bracketed.trim());
-  const name = (quotedName?.slice(1, -1).replace(/\\(.)/g, '$1') ?? plainName).trim();
+  // Python's and Go's standard libraries write a name with accents as encoded words (RFC 2047).
+  const name = decodeWords(quotedName?.slice(1, -1).replace(/\\(.)/g, '$1') ?? plainName).trim();
+  requireSingleLine(name);
   const hidesAnotherAddress = /\S@\S/.test(plainName) && name.toLowerCase() !== address.toLowerCase();
   if (hidesAnotherAddress) throw notAnAddress(text);
   if (name.length > NAME_MAX) throw new MailboxError(`Use a display name of at most ${NAME_MAX} characters.`);
@@ -59,9 +67,6 @@ export function readMailboxes(text) {
   if (pending) throw notAnAddress(pending.trim());
   return mailboxes;
 }
-
-/** The address with its domain as DNS spells it. */
-export const withAsciiDomain = (address) => address.replace(/@.+/, (at) => `@${domainToASCII(at.slice(1))}`);
 
 /** Two addresses are one recipient when this gives the same for both. */
 export const identityOf = (address) => withAsciiDomain(address).toLowerCase();

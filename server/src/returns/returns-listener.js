@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
+import { withAsciiDomain } from '../mail/ascii-domain.js';
 import { readReturnedMail } from './reading/returned-mail.js';
 
 const MAIL_MAX_BYTES = 10 * 1024 * 1024;
@@ -14,6 +15,9 @@ class Refusal extends Error {
     this.responseCode = responseCode;
   }
 }
+
+// smtp-server turns an xn-- domain into Unicode, which is not the address that was issued.
+const addressOf = (recipient) => withAsciiDomain(recipient.address);
 
 async function readStart(stream) {
   const start = Buffer.alloc(KEPT_BYTES);
@@ -35,8 +39,8 @@ async function readStart(stream) {
  * @returns {Promise<{ port: number, close: () => Promise<void> }>}
  */
 export async function listenForReturns({ name, host, port, accepts, record, onFault }) {
-  async function takeRecipient({ address }) {
-    if (!accepts(address)) throw new Refusal(550, '5.1.1 No such address here');
+  async function takeRecipient(recipient) {
+    if (!accepts(addressOf(recipient))) throw new Refusal(550, '5.1.1 No such address here');
   }
 
   async function takeMail(stream, { envelope }) {
@@ -46,7 +50,7 @@ export async function listenForReturns({ name, host, port, accepts, record, onFa
     if (stream.sizeExceeded) throw new Refusal(552, '5.3.4 The limit is 10 MB');
     const reading = await readReturnedMail(start);
     if (reading.kind === 'unreadable') throw new Refusal(554, '5.6.0 Too many parts, or headers too large');
-    for (const { address } of envelope.rcptTo) await record(address, reading);
+    for (const recipient of envelope.rcptTo) await record(addressOf(recipient), reading);
   }
 
   // A fault of ours is temporary to the sender, who keeps the mail and tries again.

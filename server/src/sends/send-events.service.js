@@ -16,13 +16,9 @@ export class SendEventsService {
     Object.assign(this, { dataSource, accounts });
   }
 
-  /**
-   * @param {import('./apply-events.js').SendEvent} event its `sendId` must be a UUID
-   * @returns {Promise<boolean>} once stored, whether there is such a send
-   */
+  /** @param {import('./apply-events.js').SendEvent} event its `sendId` is a UUID; an unknown one changes nothing */
   async record(event) {
     const [send] = await this.dataSource.query('SELECT account_id FROM sends WHERE id = $1', [event.sendId]);
     if (send) await this.#writes.add(event, send.account_id);
-    return send !== undefined;
   }
 }
