@@ -57,6 +57,7 @@ test('TLS is required off loopback, unless the address turns it off', () => {
   // Making a transport opens no connection.
   function tlsOf(SMTP_URL) {
     const { options } = nodemailer.createTransport(relayOptions({ SMTP_URL, SMTP_CONNECTIONS: 1 }));
+    if (options.tls?.rejectUnauthorized === false) return 'any certificate';
     if (options.secure || (options.requireTLS && !options.ignoreTLS)) return 'required';
     return options.ignoreTLS ? 'off' : 'if offered';
   }
@@ -72,6 +73,9 @@ test('TLS is required off loopback, unless the address turns it off', () => {
     'smtps://relay.test': 'required',
     'smtps://localhost': 'required',
     'smtp://localhost?requireTLS=true': 'required',
+    'smtp://user:pass@localhost?requireTLS=true': 'required',
+    'smtps://user:pass@localhost': 'required',
+    'smtp://user:pass@localhost:587': 'any certificate',
     'smtp://LocalHost:25': 'off',
     'smtp://127.0.0.2': 'off',
     'smtp://[::1]:25': 'off',

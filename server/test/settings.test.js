@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { userInfo } from 'node:os';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import pg from 'pg';
 import { Settings } from '../src/common/settings.js';
 
 const REQUIRED = {
@@ -12,10 +14,10 @@ const REQUIRED = {
 };
 
 const BAD_VALUES = {
-  DATABASE_URL: ['mysql://localhost/postlark', 'localhost:5432'],
+  DATABASE_URL: ['mysql://localhost/postlark', 'localhost:5432', 'postgres://role:100%@localhost/postlark'],
   PORT: ['65536', '-1', '80.5', 'http'],
   PUBLIC_URL: ['postlark.test', 'https://'],
-  SMTP_URL: ['localhost:25', 'smtp://', 'smtp://localhost:port'],
+  SMTP_URL: ['localhost:25', 'smtp://', 'smtp://localhost:port', 'smtp://user:100%@localhost'],
   SMTP_CONNECTIONS: ['0', '101'],
   MAIL_DOMAIN: ['localhost', 'https://postlark.test', 'mail@postlark.test'],
   RETURNS_PORT: ['65536'],
@@ -47,6 +49,21 @@ test('the defaults are safe, and values are read as people write them', () => {
     ['https://postlark.test', 'test@postlark.test'],
   );
   assert.deepEqual(settings.DNS_SERVERS, ['127.0.0.1:5353', '[::1]:53', '::1']);
+});
+
+test('a database’s address is read as psql reads it', () => {
+  delete process.env.USER;
+  delete process.env.PGUSER;
+  // Making a client opens no connection.
+  function targetOf(DATABASE_URL) {
+    const { user, host, database } = new pg.Client(new Settings({ ...REQUIRED, DATABASE_URL }).DATABASE_URL);
+    return [user, host, database];
+  }
+  const { username } = userInfo();
+  assert.deepEqual(targetOf('postgres://db.test/mail'), [username, 'db.test', 'mail']);
+  assert.deepEqual(targetOf('postgres:///mail?host=/run/pg'), [username, '/run/pg', 'mail']);
+  assert.deepEqual(targetOf('postgres:///mail?host=/run/pg&user=app'), ['app', '/run/pg', 'mail']);
+  assert.deepEqual(targetOf('postgres://app:p%40ss@/mail?host=/run/pg'), ['app', '/run/pg', 'mail']);
 });
 
 test('every missing setting is named at once', () => {

@@ -36,6 +36,11 @@ test('it names the setting whose database or port cannot be used', async () => {
   }
 });
 
+test('it names the setting whose database it may not change', async () => {
+  const output = await refusalToStart({ PGOPTIONS: '-c default_transaction_read_only=on' });
+  assert.match(output, /DATABASE_URL could not be migrated/);
+});
+
 test('two processes that start at once on an empty database both come up, where their logs say', async (t) => {
   const environment = { ...world.environment, DATABASE_URL: await createTestDatabase() };
   const starts = [startReleaseProcess(environment), startReleaseProcess(environment)];

@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { userInfo } from 'node:os';
 import { domainNameFault, normalizeDomainName, userEmailSchema } from '@postlark/contract';
 import { z } from 'zod';
 
@@ -17,6 +18,34 @@ const address = (...schemes) =>
     `must be an address that starts with ${schemes.join(' or ')}`,
   );
 
+function hasReadableLogin(value) {
+  try {
+    const { username, password } = new URL(value);
+    return Boolean(decodeURIComponent(`${username}:${password}`));
+  } catch {
+    return !value.includes('@');
+  }
+}
+
+const addressWithLogin = (...schemes) =>
+  text
+    .refine(hasReadableLogin, 'must be an address with any / ? # or % in its login percent-encoded')
+    .pipe(address(...schemes));
+
+// psql takes the system's user for a missing role. pg looks only at USER, which containers don't set.
+function withRole(value) {
+  const url = new URL(value);
+  if (url.username || url.searchParams.has('user') || process.env.PGUSER || process.env.USER) return value;
+  url.searchParams.set('user', userInfo().username);
+  return url.href;
+}
+
+const databaseAddress = text
+  // A socket's address, `postgres://role@/name?host=/run/postgresql`, is no URL without a host.
+  .overwrite((value) => value.replace('@/', '@localhost/'))
+  .pipe(addressWithLogin('postgres://', 'postgresql://'))
+  .transform(withRole);
+
 const listOf = (item) =>
   text
     .transform((value) => value.split(/[\s,]+/).filter(Boolean))
@@ -29,13 +58,13 @@ function isResolverAddress(value) {
 }
 
 const settingsSchema = z.object({
-  DATABASE_URL: address('postgres://', 'postgresql://').describe('PostgreSQL’s address'),
+  DATABASE_URL: databaseAddress.describe('PostgreSQL’s address'),
   HOST: text.default('127.0.0.1').describe('where HTTP and returned mail are listened for'),
   PORT: port.default(3000).describe('the HTTP port'),
   PUBLIC_URL: address('https://', 'http://')
     .transform((value) => value.replace(/\/+$/, ''))
     .describe('the address that users reach, for links in mail'),
-  SMTP_URL: address('smtp://', 'smtps://')
+  SMTP_URL: addressWithLogin('smtp://', 'smtps://')
     .pipe(z.url({ hostname: /./, error: 'must name a host' }))
     .describe('the SMTP server that all mail leaves through'),
   SMTP_CONNECTIONS: wholeNumber(1, 100).default(10).describe('SMTP connections for each process'),

@@ -43,6 +43,8 @@ export async function migrate(url) {
     await dataSource.runMigrations();
     await installQueues(session);
     await indexJobsInFetchOrder(session);
+  } catch (cause) {
+    throw new Error(`The database at DATABASE_URL could not be migrated: ${cause.message}`);
   } finally {
     await dataSource.destroy();
   }

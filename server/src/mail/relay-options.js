@@ -1,9 +1,11 @@
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
-/** TLS is required off loopback and skipped on it, unless the address's own query says otherwise. */
-function tlsOptions({ hostname, searchParams }) {
+/** TLS is required off loopback and optional on it, unless the address's own query says otherwise. */
+function tlsOptions({ protocol, hostname, username, searchParams }) {
   if (searchParams.has('requireTLS') || searchParams.get('ignoreTLS') === 'true') return {};
-  return LOOPBACK.test(hostname) ? { ignoreTLS: true } : { requireTLS: true };
+  if (protocol === 'smtps:' || !LOOPBACK.test(hostname)) return { requireTLS: true };
+  // Relays take a login only after STARTTLS, and a local one's certificate is for its public name.
+  return username ? { tls: { rejectUnauthorized: false } } : { ignoreTLS: true };
 }
 
 /** nodemailer's transport options for the settings. */
