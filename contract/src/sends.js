@@ -80,9 +80,19 @@ const filter = (schema) =>
     .preprocess((value) => (typeof value === 'string' ? value.trim() || undefined : value), schema.optional())
     .optional();
 
-const bound = z.iso
-  .datetime({ offset: true, error: 'Give an ISO time with its zone, such as 2027-01-31T09:00:00Z.' })
-  .transform((text) => new Date(text));
+// ISO 8601 also allows 09:00 and +0100, and a plus that is not escaped in a query arrives as a space.
+const inFullForm = (text) =>
+  text
+    .replace(/[ +](\d\d):?(\d\d)$/, '+$1:$2')
+    .replace(/-(\d\d)(\d\d)$/, '-$1:$2')
+    .replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00');
+
+const bound = z.preprocess(
+  (value) => (typeof value === 'string' ? inFullForm(value) : value),
+  z.iso
+    .datetime({ offset: true, error: 'Give an ISO time with its zone, such as 2027-01-31T09:00:00Z.' })
+    .transform((text) => new Date(text)),
+);
 
 const wholeHour = bound.refine((date) => date % HOUR_MS === 0, 'Give a whole UTC hour.');
 

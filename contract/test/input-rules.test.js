@@ -8,6 +8,7 @@ import {
   newDomainSchema,
   newKeySchema,
   normalizeKeyName,
+  sendQuerySchema,
   userEmailSchema,
 } from '../src/index.js';
 
@@ -94,4 +95,22 @@ test('an email is trimmed and matched in any case', () => {
 
 test('a key’s permission is read in any letter case', () => {
   assert.equal(newKeySchema.parse({ name: 'staging', permission: ' Full ' }).permission, 'full');
+});
+
+test('a period’s bound is the same moment however its zone is written, and needs one', () => {
+  const times = [
+    '09:00Z',
+    '09:00:00.000000Z',
+    '10:00+01:00',
+    '10:00:00 01:00',
+    '14:45:00+0545',
+    '04:00:00-0500',
+  ];
+  for (const time of times) {
+    const { since } = sendQuerySchema.parse({ since: `2027-01-31T${time}` });
+    assert.equal(since.toISOString(), '2027-01-31T09:00:00.000Z', time);
+  }
+  for (const since of ['2027-01-31T09:00:00', '2027-01-31 09:00', '2027-02-30T09:00Z']) {
+    assert.match(faultOf(sendQuerySchema, { since }), /ISO time with its zone/, since);
+  }
 });

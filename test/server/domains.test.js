@@ -142,3 +142,10 @@ test('only the owner removes a domain, and its queued mail then fails', async ()
     assert.deepEqual([status, cause], ['failed', 'domain_removed']);
   });
 });
+
+test('a check may carry the empty form that some clients send for no body', async () => {
+  const account = await paidAccount();
+  const [{ id }] = await domainsOf(account);
+  const asForm = { 'Content-Type': 'application/x-www-form-urlencoded' };
+  assert.equal(await outcome(account.api.post(`/domains/${id}/check`, '', asForm)), '200');
+});

@@ -8,6 +8,8 @@ const isPage = (request) => request.routeOptions.config.isPage;
 
 // Nest puts every route in one Fastify scope, so this parser itself turns the API's routes away.
 async function parseForm(request, bytes) {
+  // axios and `curl -d ''` give this type to a POST with no body.
+  if (bytes.length === 0) return undefined;
   if (!isPage(request) && !request.is404) throw new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE();
   return new URLSearchParams(bytes.toString());
 }
