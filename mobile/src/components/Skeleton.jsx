@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from './Card';
@@ -13,7 +14,7 @@ export function Loading(props) {
   return <View accessible role="progressbar" aria-label={t('loading')} {...props} />;
 }
 
-export function SkeletonCards({ count = 4 }) {
+export const SkeletonCards = memo(function SkeletonCards({ count = 4 }) {
   return (
     <Loading className="gap-3">
       {Array.from({ length: count }, (_, index) => (
@@ -24,4 +25,4 @@ export function SkeletonCards({ count = 4 }) {
       ))}
     </Loading>
   );
-}
+});

@@ -12,12 +12,11 @@ import { FilterTag } from './FilterTag';
 import { PeriodPicker } from './PeriodPicker';
 
 /** What stands between the chips and the rows: the period, the list's age, and what its rows have in common. */
-export function ListSummary({ filter, counts, newest, onRefresh }) {
+export function ListSummary({ filter, causes, newest, onRefresh }) {
   const { t } = useTranslation('sends');
   const dispatch = useDispatch();
   const { status, cause, period } = filter;
   const chooseCause = (choice) => dispatch(causeChosen(choice));
-  const causes = counts?.causes[status] ?? [];
   const leader = listsTrouble(filter) && leadingDomain(newest.data?.items ?? []);
 
   return (

@@ -22,9 +22,11 @@ const STICKY_CHIPS = [1];
 
 // So that a chip answers at once, a new filter first draws one screen of cells, reusing those that are there.
 const FIRST_CELLS = 8;
+// Under the card of causes, fewer fill it.
+const FIRST_CELLS_WITH_CAUSES = 6;
 const keyOf = ({ id }, index) => (index < FIRST_CELLS ? String(index) : id);
 
-export function SendsScreen() {
+function SendList() {
   const filter = useSelector(selectSendFilter);
   const { isReading, goToTop, listProps } = useReadingPosition(filter);
   const list = useSendList(filter, { hold: isReading });
@@ -44,50 +46,54 @@ export function SendsScreen() {
       {list.news && <NewsPill news={list.news} onPress={goToTop} />}
     </View>
   );
-  const summary = (
-    <ListSummary filter={filter} counts={list.counts} newest={list.newest} onRefresh={restart} />
-  );
+  const causes = list.counts?.causes[filter.status] ?? [];
+  const summary = <ListSummary filter={filter} causes={causes} newest={list.newest} onRefresh={restart} />;
   const cells = [{ element: chips }, { element: summary }, ...list.rows];
+  const firstCells = causes.length > 0 ? FIRST_CELLS_WITH_CAUSES : FIRST_CELLS;
 
   return (
+    <FlatList
+      {...listProps}
+      testID="send-list"
+      data={list.isSettled ? cells : cells.slice(0, firstCells)}
+      keyExtractor={keyOf}
+      initialNumToRender={FIRST_CELLS}
+      renderItem={({ item }) =>
+        item.element ?? <SendRow send={item} age={format.relative(item.createdAt, now)} onOpen={openDetail} />
+      }
+      ListHeaderComponent={SearchHeader}
+      ListFooterComponent={
+        <View className="px-4 pb-4">
+          {list.rows.length > 0 || list.hasMore ? (
+            <ListEnd
+              hasMore={list.hasMore}
+              error={list.pageError}
+              total={list.rows.length}
+              onRetry={list.loadMore}
+            />
+          ) : (
+            <NoRows filter={filter} query={list.newest} />
+          )}
+        </View>
+      }
+      stickyHeaderIndices={STICKY_CHIPS}
+      // Android clips by default, and can crash when a list with a sticky row then changes.
+      removeClippedSubviews={false}
+      refreshControl={<PullToRefresh onRefresh={list.refresh} style={{ zIndex: 1 }} />}
+      onEndReached={isFocused && list.isSettled && !list.pageError ? list.loadMore : undefined}
+      onEndReachedThreshold={1.5}
+      windowSize={5}
+      scrollEventThrottle={50}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+export function SendsScreen() {
+  return (
     <Screen overlap scroll={false}>
-      <FlatList
-        {...listProps}
-        testID="send-list"
-        data={list.isSettled ? cells : cells.slice(0, FIRST_CELLS)}
-        keyExtractor={keyOf}
-        initialNumToRender={FIRST_CELLS}
-        renderItem={({ item }) =>
-          item.element ?? (
-            <SendRow send={item} age={format.relative(item.createdAt, now)} onOpen={openDetail} />
-          )
-        }
-        ListHeaderComponent={SearchHeader}
-        ListFooterComponent={
-          <View className="px-4 pb-4">
-            {list.rows.length > 0 || list.hasMore ? (
-              <ListEnd
-                hasMore={list.hasMore}
-                error={list.pageError}
-                total={list.rows.length}
-                onRetry={list.loadMore}
-              />
-            ) : (
-              <NoRows filter={filter} query={list.newest} />
-            )}
-          </View>
-        }
-        stickyHeaderIndices={STICKY_CHIPS}
-        // Android clips by default, and can crash when a list with a sticky row then changes.
-        removeClippedSubviews={false}
-        refreshControl={<PullToRefresh onRefresh={list.refresh} style={{ zIndex: 1 }} />}
-        onEndReached={isFocused && list.isSettled && !list.pageError ? list.loadMore : undefined}
-        onEndReachedThreshold={1.5}
-        windowSize={7}
-        scrollEventThrottle={50}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
+      <SendList />
     </Screen>
   );
 }
