@@ -1,4 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), require('./nativewind.config'));
+module.exports = require('./metro.base.config')(__dirname);

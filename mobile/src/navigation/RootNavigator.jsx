@@ -5,7 +5,6 @@ import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
 import { selectSessionStatus } from '../features/Auth/sessionSlice';
-import { KeyRevealScreen } from '../screens/Keys/KeyRevealScreen';
 import { useColors } from '../utils/useColors';
 import { navigationRef } from './navigationRef';
 import { AUTH_STACK, MAIN_STACK } from './stacks';
@@ -38,7 +37,7 @@ export function RootNavigator({ onReady }) {
         {/* In neither stack, so that a session's end does not take a secret off the screen. */}
         <Stack.Screen
           name={ROUTES.KeyReveal}
-          component={KeyRevealScreen}
+          getComponent={() => require('../screens/Keys/KeyRevealScreen').KeyRevealScreen}
           options={{ gestureEnabled: false }}
         />
       </Stack.Navigator>

@@ -1,23 +1,28 @@
 import { ROUTES } from '../constants/routes';
-import { UpgradeScreen } from '../screens/Account/UpgradeScreen';
-import { SignInScreen } from '../screens/Auth/SignInScreen';
-import { AddDomainScreen } from '../screens/Domains/AddDomainScreen';
-import { DomainDetailScreen } from '../screens/Domains/DomainDetailScreen';
-import { KeyDetailScreen } from '../screens/Keys/KeyDetailScreen';
-import { NewKeyScreen } from '../screens/Keys/NewKeyScreen';
-import { SendDetailScreen } from '../screens/Sends/SendDetailScreen';
 import { MainTabs } from './MainTabs';
 
 // Each entry holds a `Stack.Screen`'s props. A stack opens on its first.
+// With `getComponent`, a screen's code runs when it first opens, and not at each start of the app.
 
-export const AUTH_STACK = [{ name: ROUTES.SignIn, component: SignInScreen }];
+export const AUTH_STACK = [
+  { name: ROUTES.SignIn, getComponent: () => require('../screens/Auth/SignInScreen').SignInScreen },
+];
 
 export const MAIN_STACK = [
   { name: ROUTES.Tabs, component: MainTabs },
-  { name: ROUTES.SendDetail, component: SendDetailScreen },
-  { name: ROUTES.AddDomain, component: AddDomainScreen },
-  { name: ROUTES.DomainDetail, component: DomainDetailScreen },
-  { name: ROUTES.Upgrade, component: UpgradeScreen },
-  { name: ROUTES.KeyDetail, component: KeyDetailScreen },
-  { name: ROUTES.NewKey, component: NewKeyScreen },
+  {
+    name: ROUTES.SendDetail,
+    getComponent: () => require('../screens/Sends/SendDetailScreen').SendDetailScreen,
+  },
+  {
+    name: ROUTES.AddDomain,
+    getComponent: () => require('../screens/Domains/AddDomainScreen').AddDomainScreen,
+  },
+  {
+    name: ROUTES.DomainDetail,
+    getComponent: () => require('../screens/Domains/DomainDetailScreen').DomainDetailScreen,
+  },
+  { name: ROUTES.Upgrade, getComponent: () => require('../screens/Account/UpgradeScreen').UpgradeScreen },
+  { name: ROUTES.KeyDetail, getComponent: () => require('../screens/Keys/KeyDetailScreen').KeyDetailScreen },
+  { name: ROUTES.NewKey, getComponent: () => require('../screens/Keys/NewKeyScreen').NewKeyScreen },
 ];
