@@ -5,8 +5,6 @@ import { join } from 'node:path';
 const APP = join(import.meta.dirname, '../mobile');
 const PLATFORMS = ['ios', 'android'];
 
-export const MAX_BYTECODE_BYTES = 4_500_000;
-
 /** Hermes's compiler has no build for Linux on Arm. */
 export const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';
 
