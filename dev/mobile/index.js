@@ -14,6 +14,8 @@ const deviceServices =
     ? require('./browser/deviceServices')
     : require('@postlark/mobile/src/services/Device/deviceServices');
 
+if (Platform.OS === 'web') require('./browser/coveredScreens');
+
 dev.services = {
   ...deviceServices,
   api: createHttpClient(dev.apiUrl ?? process.env.EXPO_PUBLIC_API_URL),

@@ -84,6 +84,10 @@ test('the filter and the place survive a send and another tab, and a new filter 
 
   await row.click();
   await expect(page.getByText('production', { exact: true })).toBeVisible();
+  // As when the row is tapped just after scrolling, and the last scroll event finds the list covered.
+  await sends.list.dispatchEvent('scroll');
+  await page.clock.runFor(200);
+  expect(await sends.scrollTop()).toBeGreaterThan(0);
   await app.button('Back').click();
   await expect.poll(() => row.boundingBox()).toEqual(place);
   await app.openTab('Domains');
